@@ -1,0 +1,7 @@
+module.exports = {
+    arrowParens: 'avoid',
+    semi: false,
+    singleQuote: true,
+    tabWidth: 4,
+    trailingComma: 'all',
+}
