@@ -1,0 +1,88 @@
+import {
+    createSelector,
+    createSlice,
+    original,
+    type PayloadAction,
+} from '@reduxjs/toolkit'
+import type { Detection } from '@tonefall/models/detection'
+import {
+    deleteDetections,
+    type DetectionChunks,
+    hasDetection,
+    sliceDetections,
+    upsertDetections,
+} from '@tonefall/store/detection-chunks'
+import { sum } from 'd3-array'
+
+interface DetectionsState {
+    readonly chunks: DetectionChunks
+    readonly isLoaded: boolean
+}
+
+const initialState: DetectionsState = { chunks: [], isLoaded: false }
+
+/** Works on the plain state and freezes the result shallowly, so that Immer neither drafts nor visits the detections. */
+function updateChunks(
+    draft: DetectionsState,
+    getNextChunks: (chunks: DetectionChunks) => DetectionChunks,
+): DetectionsState {
+    const state = original(draft) ?? draft
+    const chunks = getNextChunks(state.chunks)
+    return chunks === state.chunks ? state : Object.freeze({ ...state, chunks })
+}
+
+export const detectionsSlice = createSlice({
+    name: 'detections',
+    initialState,
+    reducers: {
+        loadDetections: (state, { payload }: PayloadAction<Detection[]>) =>
+            updateChunks(state, chunks => upsertDetections(chunks, payload)),
+        finishLoadingDetections: state =>
+            Object.freeze({ ...(original(state) ?? state), isLoaded: true }),
+        /** Logs a new detection, or restores a removed one. */
+        addDetection: (state, { payload }: PayloadAction<Detection>) =>
+            updateChunks(state, chunks => upsertDetections(chunks, [payload])),
+        /** Has no effect on a detection that the user removed while it was open. */
+        extendDetection: (state, { payload }: PayloadAction<Detection>) =>
+            updateChunks(state, chunks =>
+                hasDetection(chunks, payload)
+                    ? upsertDetections(chunks, [payload])
+                    : chunks,
+            ),
+        removeDetections: (state, { payload }: PayloadAction<Detection[]>) =>
+            updateChunks(state, chunks => deleteDetections(chunks, payload)),
+        clearDetections: state => updateChunks(state, () => []),
+    },
+    selectors: {
+        selectAreDetectionsLoaded: state => state.isLoaded,
+        /** Oldest first. A chunk keeps its identity until one of its detections changes. */
+        selectDetectionChunks: state => state.chunks,
+        selectDetectionCount: state => sum(state.chunks, chunk => chunk.length),
+        selectLatestDetection: (state): Detection | null =>
+            state.chunks.at(-1)?.at(-1) ?? null,
+        /** Detections with `startMs <= startedAt < endMs`, oldest first. */
+        selectDetectionsInRange: createSelector(
+            (state: DetectionsState) => state.chunks,
+            (_state: DetectionsState, startMs: number) => startMs,
+            (_state: DetectionsState, _startMs: number, endMs: number) => endMs,
+            sliceDetections,
+        ),
+    },
+})
+
+export const {
+    addDetection,
+    clearDetections,
+    extendDetection,
+    finishLoadingDetections,
+    loadDetections,
+    removeDetections,
+} = detectionsSlice.actions
+
+export const {
+    selectAreDetectionsLoaded,
+    selectDetectionChunks,
+    selectDetectionCount,
+    selectDetectionsInRange,
+    selectLatestDetection,
+} = detectionsSlice.selectors
