@@ -1,0 +1,30 @@
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+
+import Papa from 'papaparse'
+import { WaveFile } from 'wavefile'
+
+type RecordingSet = 'sounds' | 'notes'
+
+function getRecordingPath(set: RecordingSet, fileName: string): string {
+    return path.join(process.env.RECORDINGS_DIRECTORY!, set, fileName)
+}
+
+/** The rows of the set's manifest.csv, by column name. */
+export function readManifest(set: RecordingSet): Record<string, string>[] {
+    const text = readFileSync(getRecordingPath(set, 'manifest.csv'), 'utf8')
+    return Papa.parse<Record<string, string>>(text, {
+        header: true,
+        skipEmptyLines: true,
+    }).data
+}
+
+/** Every recording is mono at 48 kHz. */
+export function readRecording(
+    set: RecordingSet,
+    fileName: string,
+): Float32Array {
+    const file = new WaveFile(readFileSync(getRecordingPath(set, fileName)))
+    file.toBitDepth('32f')
+    return Float32Array.from(file.getSamples())
+}
