@@ -4,9 +4,9 @@ export type PeriodicWaveform = 'sine' | 'square' | 'sawtooth' | 'triangle'
 
 /** Below the Nyquist frequency of 44.1 kHz hardware, to which the system may resample. */
 const MAX_HARMONIC_FREQUENCY_HZ = 22000
-const MIN_TABLE_SIZE = 1024
-/** With this many entries per period of the highest harmonic, interpolation images stay below −80 dBc. */
-const MIN_ENTRIES_PER_PERIOD = 6
+const MIN_TABLE_SIZE = 4096
+/** With this many entries per period of the highest harmonic, the interpolation images sum to less than −65 dBc. */
+const MIN_ENTRIES_PER_PERIOD = 7
 
 /** Fourier sine coefficients. Every waveform rises through zero at phase 0. */
 const HARMONIC_AMPLITUDES: Record<

@@ -18,7 +18,7 @@ export const REFILL_INTERVAL_MS = 60
 /** Covers a 300 ms stall that begins when a refill is already 90 ms overdue. */
 const QUEUE_SAMPLE_COUNT = 0.45 * SAMPLE_RATE_HZ
 /** Time for a replacement's first block to reach the device before it is due. */
-const SPLICE_MARGIN_SAMPLE_COUNT = 0.04 * SAMPLE_RATE_HZ
+const SPLICE_MARGIN_SAMPLE_COUNT = 0.05 * SAMPLE_RATE_HZ
 const BLOCK_SIZE = 4096
 /** Holds the queue, the output latency and the longest oscilloscope window. */
 const HISTORY_SIZE = 65536
