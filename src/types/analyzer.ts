@@ -50,6 +50,7 @@ export interface LevelReading {
     weightedLevelDb: number | null
     minDbA: number | null
     maxDbA: number | null
+    /** Of the session's SPL samples. */
     leqDbA: number | null
     /** Measured time of the session, without pauses. */
     elapsedSec: number
@@ -62,7 +63,7 @@ export interface BandLevels {
     nominalCentersHz: readonly number[]
     /** Fast-weighted. */
     levelsDb: Float32Array
-    /** Leq since the first listener subscribed. */
+    /** Leq since the first listener subscribed or the capture started. */
     equivalentLevelsDb: Float32Array
 }
 
@@ -71,7 +72,7 @@ export interface AnalyzerEvents {
     captureState: (state: CaptureState) => void
     /** One hop at 48 kHz in pascals, before calibration. The engine reuses the array. */
     samples: (samples: Float32Array, isClipped: boolean) => void
-    /** Once per hop. */
+    /** Once per hop, from the second hop of a capture. */
     spectrum: (frame: SpectrumFrame) => void
     /** Once per hop, and when a session ends. */
     level: (reading: LevelReading) => void

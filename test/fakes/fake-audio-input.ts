@@ -73,10 +73,10 @@ export class FakeAudioInput implements AudioInput {
     }
 }
 
-const MICROTASK_TURN_COUNT = 10
+const MICROTASK_TURN_COUNT = 20
 
 /** Settles short promise chains without a timer, so that it also works under fake timers. */
-async function flushMicrotasks(): Promise<void> {
+export async function flushMicrotasks(): Promise<void> {
     for (let turn = 0; turn < MICROTASK_TURN_COUNT; turn++) {
         await Promise.resolve()
     }
