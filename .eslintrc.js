@@ -87,6 +87,10 @@ module.exports = {
                     'error',
                     {
                         mode: 'jsx-only',
+                        // Text without letters, and identifiers such as colour tokens and icon names.
+                        words: {
+                            exclude: [/^\P{L}*$/u, /^[a-z][\w-]*$/, 'Hz'],
+                        },
                         'jsx-attributes': {
                             include: [
                                 'label',
@@ -124,6 +128,10 @@ module.exports = {
             ['services/native'],
             ['types', 'utils', 'services/native'],
         ),
+        {
+            files: ['dev/**', 'e2e/**'],
+            env: { browser: true, node: true },
+        },
         {
             files: ['__tests__/**', 'test/**'],
             env: { jest: true, node: true },

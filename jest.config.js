@@ -1,11 +1,13 @@
 const LOGIC_TESTS =
-    '__tests__/(dev|dsp|engine|models|services/(data|local)|utils)/'
+    '__tests__/(dev|dsp|engine|models|scripts|services/(data|local)|utils)/'
 const RECORDING_TESTS = '__tests__/recordings/'
 
 // These packages publish untranspiled ES modules.
 const transformIgnorePatterns = [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@sayem314|@reduxjs|@formatjs|immer|react-redux|react-error-boundary|color|d3-|internmap|uuid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@sayem314|@reduxjs|immer|react-redux|react-error-boundary|color|d3-|internmap|uuid))',
 ]
+
+const transform = { '\\.(mjs|[jt]sx?)$': 'babel-jest' }
 
 module.exports = {
     testTimeout: 30000,
@@ -16,6 +18,7 @@ module.exports = {
             testRegex: `${LOGIC_TESTS}.*\\.test\\.ts$`,
             // A lookup of `Math` through the sandbox's global object dominates signal-processing loops.
             sandboxInjectedGlobals: ['Math'],
+            transform,
             transformIgnorePatterns,
         },
         {
@@ -32,6 +35,7 @@ module.exports = {
                 RECORDING_TESTS,
             ],
             sandboxInjectedGlobals: ['Math'],
+            fakeTimers: { enableGlobally: true },
             resolver: 'react-native-reanimated/jest/resolver.js',
             setupFiles: [
                 'react-native-gesture-handler/jestSetup.js',
@@ -39,6 +43,7 @@ module.exports = {
             ],
             setupFilesAfterEnv: ['./test/jest-setup.js'],
             transform: {
+                ...transform,
                 '\\.ttf$':
                     '@react-native/jest-preset/jest/assetFileTransformer.js',
             },

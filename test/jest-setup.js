@@ -11,3 +11,14 @@ jest.mock('@shopify/react-native-skia/lib/module/sksg/Container', () =>
         '@shopify/react-native-skia/lib/module/sksg/Container.js',
     ),
 )
+
+// The preset's AppState keeps no listeners.
+const { AppState } = require('react-native')
+const appStateListeners = new Set()
+AppState.currentState = 'active'
+AppState.addEventListener = (_eventName, listener) => {
+    appStateListeners.add(listener)
+    return { remove: () => appStateListeners.delete(listener) }
+}
+AppState.emitChange = appState =>
+    [...appStateListeners].forEach(listener => listener(appState))

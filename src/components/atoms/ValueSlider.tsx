@@ -1,0 +1,83 @@
+import Slider from '@react-native-community/slider'
+import { useTheme } from '@tonefall/hooks/useTheme'
+import { MIN_TOUCH_TARGET } from '@tonefall/theme/metrics'
+import { clamp } from '@tonefall/utils/clamp'
+import React from 'react'
+import {
+    type AccessibilityActionEvent,
+    type StyleProp,
+    StyleSheet,
+    View,
+    type ViewStyle,
+} from 'react-native'
+
+const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+
+interface ValueSliderProps {
+    /** Spoken by screen readers, with `valueText`. */
+    label: string
+    valueText: string
+    value: number
+    range: { min: number; max: number }
+    step: number
+    /** The change per screen-reader action. */
+    accessibilityStep?: number
+    onChange: (value: number) => void
+    style?: StyleProp<ViewStyle>
+}
+
+const ValueSlider: React.FC<ValueSliderProps> = ({
+    label,
+    valueText,
+    value,
+    range,
+    step,
+    accessibilityStep = step,
+    onChange,
+    style,
+}) => {
+    const { colors } = useTheme()
+
+    // The native slider reports single-precision values, such as 0.30000001 for a step of 0.1.
+    const reportValue = (rawValue: number): void =>
+        onChange(clamp(Number(rawValue.toFixed(5)), range.min, range.max))
+
+    const adjustValue = ({ nativeEvent }: AccessibilityActionEvent): void => {
+        const direction = nativeEvent.actionName === 'increment' ? 1 : -1
+        reportValue(value + direction * accessibilityStep)
+    }
+
+    // The wrapper is the accessible element, because the native slider speaks a percentage instead of `valueText`.
+    return (
+        <View
+            accessible
+            role="slider"
+            aria-label={label}
+            aria-valuetext={valueText}
+            accessibilityActions={ADJUSTMENT_ACTIONS}
+            onAccessibilityAction={adjustValue}
+            style={style}
+        >
+            <View aria-hidden>
+                <Slider
+                    tapToSeek
+                    value={value}
+                    minimumValue={range.min}
+                    maximumValue={range.max}
+                    step={step}
+                    minimumTrackTintColor={colors.accent}
+                    maximumTrackTintColor={colors.track}
+                    thumbTintColor={colors.accent}
+                    onValueChange={reportValue}
+                    style={styles.slider}
+                />
+            </View>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    slider: { height: MIN_TOUCH_TARGET },
+})
+
+export default ValueSlider

@@ -1,0 +1,67 @@
+import { useTheme } from '@tonefall/hooks/useTheme'
+import { radii, spacing } from '@tonefall/theme/metrics'
+import React, { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Menu } from 'react-native-paper'
+
+import OptionRow, { type OptionRowProps } from './OptionRow'
+
+export interface Option<Value> extends Omit<
+    OptionRowProps,
+    'isSelected' | 'onPress'
+> {
+    value: Value
+}
+
+interface OptionMenuProps<Value> {
+    options: Option<Value>[]
+    selectedValue: Value
+    onSelect: (value: Value) => void
+    renderAnchor: (openMenu: () => void) => ReactNode
+}
+
+/** A single-choice menu that opens beside its anchor. */
+const OptionMenu = <Value,>({
+    options,
+    selectedValue,
+    onSelect,
+    renderAnchor,
+}: OptionMenuProps<Value>): ReactNode => {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const [isOpen, setIsOpen] = useState(false)
+
+    const selectValue = (value: Value): void => {
+        setIsOpen(false)
+        onSelect(value)
+    }
+
+    return (
+        <Menu
+            visible={isOpen}
+            anchor={renderAnchor(() => setIsOpen(true))}
+            onDismiss={() => setIsOpen(false)}
+            overlayAccessibilityLabel={t('common.close')}
+            contentStyle={[styles.menu, { borderColor: colors.divider }]}
+        >
+            <View role="radiogroup" style={styles.options}>
+                {options.map(({ value, ...option }) => (
+                    <OptionRow
+                        key={option.label}
+                        {...option}
+                        isSelected={value === selectedValue}
+                        onPress={() => selectValue(value)}
+                    />
+                ))}
+            </View>
+        </Menu>
+    )
+}
+
+const styles = StyleSheet.create({
+    menu: { borderRadius: radii.card, borderWidth: 1 },
+    options: { width: 256, paddingHorizontal: spacing.lg },
+})
+
+export default OptionMenu

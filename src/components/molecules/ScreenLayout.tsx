@@ -1,0 +1,54 @@
+import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import React, { type PropsWithChildren, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import ScreenFrame from './ScreenFrame'
+import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader'
+
+interface ScreenLayoutProps extends PropsWithChildren<ScreenHeaderProps> {
+    /** Puts the children in a padded, centred, scrolling column. Otherwise they fill the screen. */
+    isScrollable?: boolean
+    /** A row that stays visible below the content. */
+    footer?: ReactNode
+}
+
+const ScreenLayout: React.FC<ScreenLayoutProps> = ({
+    isScrollable,
+    footer,
+    children,
+    ...headerProps
+}) => (
+    <ScreenFrame>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+            <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.column, styles.content]}
+            >
+                {children}
+            </ScrollView>
+        ) : (
+            <View style={styles.fill}>{children}</View>
+        )}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+    </ScreenFrame>
+)
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    column: {
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        alignSelf: 'center',
+        paddingHorizontal: spacing.lg,
+        gap: spacing.md,
+    },
+    content: { flexGrow: 1, paddingBottom: spacing.lg },
+    footer: {
+        flexDirection: 'row',
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+    },
+})
+
+export default ScreenLayout

@@ -1,0 +1,32 @@
+import AppText from '@tonefall/components/atoms/AppText'
+import ValueSlider from '@tonefall/components/atoms/ValueSlider'
+import { spacing } from '@tonefall/theme/metrics'
+import React, { type ComponentProps } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+/** A slider below its visible label and value. */
+const SliderRow: React.FC<ComponentProps<typeof ValueSlider>> = ({
+    style,
+    ...sliderProps
+}) => (
+    <View style={[styles.row, style]}>
+        <View aria-hidden style={styles.heading}>
+            <AppText variant="rowTitle" style={styles.label}>
+                {sliderProps.label}
+            </AppText>
+            <AppText color="mutedText" style={styles.value}>
+                {sliderProps.valueText}
+            </AppText>
+        </View>
+        <ValueSlider {...sliderProps} />
+    </View>
+)
+
+const styles = StyleSheet.create({
+    row: { paddingTop: spacing.md },
+    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    label: { flex: 1 },
+    value: { fontVariant: ['tabular-nums'] },
+})
+
+export default SliderRow

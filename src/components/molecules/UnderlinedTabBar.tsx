@@ -1,0 +1,114 @@
+import AppText from '@tonefall/components/atoms/AppText'
+import Touchable from '@tonefall/components/atoms/Touchable'
+import { useTheme } from '@tonefall/hooks/useTheme'
+import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
+import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
+import React, { useEffect, useRef, useState } from 'react'
+import { type LayoutRectangle, ScrollView, StyleSheet } from 'react-native'
+import Animated, {
+    useAnimatedStyle,
+    useReducedMotion,
+    withTiming,
+} from 'react-native-reanimated'
+
+/** Part of the previous tab that stays visible when the bar scrolls. */
+const SCROLL_MARGIN = 96
+
+interface UnderlinedTabBarProps {
+    tabs: { key: string; title: string }[]
+    selectedKey: string
+    onSelect: (key: string) => void
+}
+
+/** Tabs share the width in proportion to their titles, and scroll when the titles need more. */
+const UnderlinedTabBar: React.FC<UnderlinedTabBarProps> = ({
+    tabs,
+    selectedKey,
+    onSelect,
+}) => {
+    const { colors } = useTheme()
+    const isMotionReduced = useReducedMotion()
+    const scrollView = useRef<ScrollView>(null)
+    const [tabLayouts, setTabLayouts] = useState<
+        Record<string, LayoutRectangle>
+    >({})
+    const { x = 0, width = 0 } = tabLayouts[selectedKey] ?? {}
+
+    const indicatorPosition = useAnimatedStyle(() => ({
+        left: withTiming(x, { duration: 180 }),
+        width: withTiming(width, { duration: 180 }),
+    }))
+
+    useEffect(() => {
+        scrollView.current?.scrollTo({
+            x: Math.max(0, x - SCROLL_MARGIN),
+            animated: !isMotionReduced,
+        })
+    }, [x, isMotionReduced])
+
+    return (
+        <ScrollView
+            ref={scrollView}
+            role="tablist"
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.bar}
+            contentContainerStyle={styles.tabs}
+        >
+            {tabs.map(({ key, title }, tabIndex) => (
+                <Touchable
+                    // The index remounts a moved tab, which reports its new position.
+                    key={`${tabIndex}:${key}`}
+                    role="tab"
+                    aria-label={title}
+                    aria-selected={key === selectedKey}
+                    onPress={() => onSelect(key)}
+                    onLayout={({ nativeEvent: { layout } }) =>
+                        setTabLayouts(layouts => ({
+                            ...layouts,
+                            [key]: layout,
+                        }))
+                    }
+                    style={styles.tab}
+                >
+                    <AppText
+                        variant="control"
+                        color={key === selectedKey ? 'accent' : 'mutedText'}
+                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    >
+                        {title}
+                    </AppText>
+                </Touchable>
+            ))}
+            <Animated.View
+                style={[
+                    styles.indicator,
+                    { backgroundColor: colors.accent },
+                    indicatorPosition,
+                ]}
+            />
+        </ScrollView>
+    )
+}
+
+const styles = StyleSheet.create({
+    bar: { flexGrow: 0, flexShrink: 0 },
+    tabs: { flexGrow: 1, paddingHorizontal: spacing.sm },
+    tab: {
+        flexGrow: 1,
+        minWidth: MIN_TOUCH_TARGET,
+        height: MIN_TOUCH_TARGET,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.xs + 2,
+    },
+    indicator: {
+        position: 'absolute',
+        bottom: 0,
+        height: 3,
+        borderTopLeftRadius: 3,
+        borderTopRightRadius: 3,
+    },
+})
+
+export default UnderlinedTabBar

@@ -1,0 +1,5 @@
+import React from 'react'
+
+const SessionList: React.FC = () => null
+
+export default SessionList

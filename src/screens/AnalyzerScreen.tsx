@@ -1,0 +1,5 @@
+import React from 'react'
+
+const AnalyzerScreen: React.FC = () => null
+
+export default AnalyzerScreen

@@ -1,0 +1,5 @@
+import React from 'react'
+
+const SessionScreen: React.FC = () => null
+
+export default SessionScreen

@@ -1,0 +1,5 @@
+import React from 'react'
+
+const WelcomeScreen: React.FC = () => null
+
+export default WelcomeScreen

@@ -1,0 +1,5 @@
+import React from 'react'
+
+const WhatsNewScreen: React.FC = () => null
+
+export default WhatsNewScreen
