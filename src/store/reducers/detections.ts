@@ -1,6 +1,7 @@
 import {
     createSelector,
     createSlice,
+    type Draft,
     original,
     type PayloadAction,
 } from '@reduxjs/toolkit'
@@ -8,7 +9,6 @@ import type { Detection } from '@tonefall/models/detection'
 import {
     deleteDetections,
     type DetectionChunks,
-    hasDetection,
     sliceDetections,
     upsertDetections,
 } from '@tonefall/store/detection-chunks'
@@ -23,12 +23,11 @@ const initialState: DetectionsState = { chunks: [], isLoaded: false }
 
 /** Works on the plain state and freezes the result shallowly, so that Immer neither drafts nor visits the detections. */
 function updateChunks(
-    draft: DetectionsState,
+    draft: Draft<DetectionsState>,
     getNextChunks: (chunks: DetectionChunks) => DetectionChunks,
 ): DetectionsState {
-    const state = original(draft) ?? draft
-    const chunks = getNextChunks(state.chunks)
-    return chunks === state.chunks ? state : Object.freeze({ ...state, chunks })
+    const state: DetectionsState = original(draft)
+    return Object.freeze({ ...state, chunks: getNextChunks(state.chunks) })
 }
 
 export const detectionsSlice = createSlice({
@@ -38,17 +37,13 @@ export const detectionsSlice = createSlice({
         loadDetections: (state, { payload }: PayloadAction<Detection[]>) =>
             updateChunks(state, chunks => upsertDetections(chunks, payload)),
         finishLoadingDetections: state =>
-            Object.freeze({ ...(original(state) ?? state), isLoaded: true }),
-        /** Logs a new detection, or restores a removed one. */
+            Object.freeze({ ...original(state), isLoaded: true }),
+        /** Restores a removed detection, which is saved at once. */
         addDetection: (state, { payload }: PayloadAction<Detection>) =>
             updateChunks(state, chunks => upsertDetections(chunks, [payload])),
-        /** Has no effect on a detection that the user removed while it was open. */
-        extendDetection: (state, { payload }: PayloadAction<Detection>) =>
-            updateChunks(state, chunks =>
-                hasDetection(chunks, payload)
-                    ? upsertDetections(chunks, [payload])
-                    : chunks,
-            ),
+        /** Adds or extends one of the analyzer's detections, which `AnalyzerRecorder` saves periodically. */
+        recordDetection: (state, { payload }: PayloadAction<Detection>) =>
+            updateChunks(state, chunks => upsertDetections(chunks, [payload])),
         removeDetections: (state, { payload }: PayloadAction<Detection[]>) =>
             updateChunks(state, chunks => deleteDetections(chunks, payload)),
         clearDetections: state => updateChunks(state, () => []),
@@ -73,7 +68,7 @@ export const detectionsSlice = createSlice({
 export const {
     addDetection,
     clearDetections,
-    extendDetection,
+    recordDetection,
     finishLoadingDetections,
     loadDetections,
     removeDetections,
