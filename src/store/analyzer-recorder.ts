@@ -25,6 +25,11 @@ const SAVE_INTERVAL_HOP_COUNT = Math.floor(4 / HOP_DURATION_SEC)
 
 export type RecordedEngine = Pick<AnalyzerEngine, 'events' | 'startNewSession'>
 
+/** Levels are stored, and therefore exported, to 0.01 dB. */
+function roundLevel(levelDb: number): number {
+    return Math.round(levelDb * 100) / 100
+}
+
 /** Records the analyzer's detections, sessions, SPL samples and spectrum frames. */
 export class AnalyzerRecorder {
     private runningSessionId: string | null = null
@@ -100,8 +105,10 @@ export class AnalyzerRecorder {
         }
         this.lastSampleEndMs =
             Date.parse(sample.t) + SPL_SAMPLE_DURATION_SEC * 1000
-        const dbA = Math.round(sample.dbA * 100) / 100
-        this.database.splSamples.append({ ...sample, dbA })
+        this.database.splSamples.append({
+            ...sample,
+            dbA: roundLevel(sample.dbA),
+        })
     }
 
     private handleSession(session: Session): void {
@@ -146,8 +153,12 @@ export class AnalyzerRecorder {
             )
         if (!wasRemovedWhileOpen) {
             this.lastDetectionIdsByCategory.set(categoryId, id)
-            this.store.dispatch(recordDetection(detection))
-            this.database.detections.put([detection])
+            const record = {
+                ...detection,
+                peakDb: roundLevel(detection.peakDb),
+            }
+            this.store.dispatch(recordDetection(record))
+            this.database.detections.put([record])
         }
     }
 }

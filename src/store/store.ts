@@ -15,6 +15,7 @@ import { roomTestsSlice } from './reducers/room-tests'
 import { sessionsSlice } from './reducers/sessions'
 import { settingsSlice } from './reducers/settings'
 import { tonePresetsSlice } from './reducers/tone-presets'
+import { volumeWarningSlice } from './reducers/volume-warning'
 
 const rootReducer = combineSlices(
     artImagesSlice,
@@ -24,6 +25,7 @@ const rootReducer = combineSlices(
     sessionsSlice,
     settingsSlice,
     tonePresetsSlice,
+    volumeWarningSlice,
 )
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `AppStore` is inferred from it.
