@@ -1,5 +1,5 @@
-import { ColorRangeTracker } from '@tonefall/dsp/color-range-tracker'
-import { NoiseSuppressor } from '@tonefall/dsp/noise-suppressor'
+import { ColorRangeTracker } from '@tonefall/dsp/plots/color-range-tracker'
+import { NoiseSuppressor } from '@tonefall/dsp/plots/noise-suppressor'
 import type { Detection } from '@tonefall/models/detection'
 import { DEFAULT_SETTINGS, type Settings } from '@tonefall/models/settings'
 import type { AnalyzerEvents, SpectrumFrame } from '@tonefall/types/analyzer'
@@ -16,9 +16,10 @@ export type SpectrogramOptions = Pick<
 >
 
 interface SpectrogramEvents {
-    /** There are new frames, or the options changed how the history is drawn. */
+    /** There are new frames, or the history is to be drawn differently. */
     draw: () => void
-    detectionMarks: () => void
+    /** Readings are out of date for a reason other than a new frame. */
+    refresh: () => void
 }
 
 /** 8 s of history set the color range of a new preset. */
@@ -55,34 +56,38 @@ export class SpectrogramEngine {
         if (options.suppressionMode !== previousOptions.suppressionMode) {
             this.noiseSuppressor.reset()
         }
-        this.events.emit('draw')
+        this.requestRedraw()
     }
 
     /** Suppression is bypassed during playback, because Auto removes any steady tone. */
     setPlaybackActive(isActive: boolean): void {
         this.isPlaybackActive = isActive
-    }
-
-    /** Returns what Manual suppression subtracts from every drawn level. */
-    getAttenuationDb(): number {
-        return this.getActiveMode() === 'manual'
-            ? this.options.suppressionThresholdDb
-            : 0
+        this.requestRedraw()
     }
 
     /**
      * Returns the levels of the first and last color. The range follows the
-     * measured levels, so that suppression darkens the picture.
+     * measured levels, so that Auto darkens the picture. Manual raises the range,
+     * which equals subtracting its threshold and keeps the labels true.
      */
     getColorRange(): LevelRange {
         const { minDb, maxDb } = this.colorRangeTracker.getRange()
-        const attenuationDb = this.getAttenuationDb()
-        return { minDb: minDb + attenuationDb, maxDb: maxDb + attenuationDb }
+        const thresholdDb =
+            this.getActiveMode() === 'manual'
+                ? this.options.suppressionThresholdDb
+                : 0
+        return { minDb: minDb + thresholdDb, maxDb: maxDb + thresholdDb }
     }
 
     /** Returns the same array until a mark changes. */
     getDetectionMarks(): readonly DetectionMark[] {
         return this.detectionMarks
+    }
+
+    /** Redraws the plots and refreshes their readings, also while capture is paused. */
+    requestRedraw(): void {
+        this.events.emit('draw')
+        this.events.emit('refresh')
     }
 
     private getActiveMode(): Settings['suppressionMode'] {
@@ -94,12 +99,13 @@ export class SpectrogramEngine {
         this.recentSamples.set(samples, RECENT_SAMPLE_COUNT - samples.length)
     }
 
-    private addFrame({ timeMs, binPowers }: SpectrumFrame): void {
+    private addFrame(frame: SpectrumFrame): void {
+        const { binPowers } = frame
         const displayedPowers =
             this.getActiveMode() === 'auto'
                 ? this.noiseSuppressor.suppress(binPowers)
                 : binPowers
-        this.history.append(timeMs, binPowers, displayedPowers)
+        this.history.append(frame, displayedPowers)
         this.colorRangeTracker.addFrame(binPowers)
     }
 
@@ -119,7 +125,6 @@ export class SpectrogramEngine {
                 endFrameIndex: history.findFrameIndex(Date.parse(endedAt)),
             },
         ]
-        this.events.emit('detectionMarks')
     }
 
     private createColorRangeTracker(): ColorRangeTracker {

@@ -1,4 +1,5 @@
-import { encodePowers } from '@tonefall/dsp/level-codes'
+import { encodePowers } from '@tonefall/dsp/plots/level-codes'
+import type { SpectrumFrame } from '@tonefall/types/analyzer'
 import { BIN_COUNT, HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 
 /** A scrubber that reaches back 60 s still has a full screen of frames behind it. */
@@ -17,16 +18,18 @@ export class SpectrogramHistory {
         FRAME_CAPACITY * BIN_COUNT,
     )
     private readonly timesMs = new Float64Array(FRAME_CAPACITY)
+    private readonly peakLevelsDb = new Float32Array(FRAME_CAPACITY)
     private frameCount = 0
 
     append(
-        timeMs: number,
-        measuredPowers: Float32Array,
+        { timeMs, binPowers, peak }: SpectrumFrame,
         displayedPowers: Float32Array,
     ): void {
         const frameIndex = this.frameCount++
         this.timesMs[frameIndex % FRAME_CAPACITY] = timeMs
-        this.getMeasuredPowers(frameIndex).set(measuredPowers)
+        this.getMeasuredPowers(frameIndex).set(binPowers)
+        this.peakLevelsDb[frameIndex % FRAME_CAPACITY] =
+            peak?.levelDb ?? -Infinity
         encodePowers(displayedPowers, this.getLevelCodes(frameIndex))
     }
 
@@ -49,6 +52,11 @@ export class SpectrogramHistory {
         return this.timesMs[frameIndex % FRAME_CAPACITY]
     }
 
+    /** Returns −Infinity for digital silence. */
+    getPeakLevelDb(frameIndex: number): number {
+        return this.peakLevelsDb[frameIndex % FRAME_CAPACITY]
+    }
+
     /** Returns a view of the powers before noise suppression. */
     getMeasuredPowers(frameIndex: number): Float32Array {
         const offset = (frameIndex % FRAME_CAPACITY) * BIN_COUNT
@@ -59,6 +67,20 @@ export class SpectrogramHistory {
     getLevelCodes(frameIndex: number): Uint8ClampedArray {
         const offset = (frameIndex % FRAME_CAPACITY) * BIN_COUNT
         return this.levelCodes.subarray(offset, offset + BIN_COUNT)
+    }
+
+    /** Returns the level codes of the frames in a buffer of their own, one row per frame. */
+    copyLevelCodes(firstIndex: number, lastIndex: number): Uint8Array {
+        const rows = new Uint8ClampedArray(
+            (lastIndex - firstIndex + 1) * BIN_COUNT,
+        )
+        for (let index = firstIndex; index <= lastIndex; index++) {
+            rows.set(
+                this.getLevelCodes(index),
+                (index - firstIndex) * BIN_COUNT,
+            )
+        }
+        return new Uint8Array(rows.buffer)
     }
 
     /** Returns the latest frame at or before `timeMs`, or else the oldest frame. */

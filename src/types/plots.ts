@@ -1,6 +1,13 @@
+import type { FrequencyScale } from '@tonefall/models/settings'
+import type { FrequencyRange } from '@tonefall/utils/frequency-presets'
+
 export interface LevelRange {
     minDb: number
     maxDb: number
+}
+
+export interface FrequencyAxis extends FrequencyRange {
+    scale: FrequencyScale
 }
 
 export interface PlotSize {

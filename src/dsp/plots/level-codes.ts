@@ -1,3 +1,5 @@
+import { convertDbToPower } from '@tonefall/dsp/decibels'
+
 /**
  * Pictures store a level as one byte, from −35 dB (below the bins of a quiet
  * room) to 135 dB.
@@ -27,5 +29,5 @@ export function decodeLevelDb(code: number): number {
 /** Power by level code. */
 export const DECODED_POWERS = Float32Array.from(
     { length: MAX_CODE + 1 },
-    (_, code) => 10 ** (decodeLevelDb(code) / 10),
+    (_, code) => convertDbToPower(decodeLevelDb(code)),
 )

@@ -1,8 +1,6 @@
+import { convertPowerToDb } from '@tonefall/dsp/decibels'
 import type { LevelRange } from '@tonefall/types/plots'
-import {
-    BIN_WIDTH_HZ,
-    HOP_DURATION_SEC,
-} from '@tonefall/utils/audio-constants'
+import { BIN_WIDTH_HZ, HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 import type { FrequencyRange } from '@tonefall/utils/frequency-presets'
 
 import { MIN_CODED_LEVEL_DB } from './level-codes'
@@ -39,12 +37,12 @@ export class ColorRangeTracker {
 
     /** A frame of digital silence leaves the range unchanged. */
     addFrame(binPowers: Float32Array): void {
-        const framePeakDb = 10 * Math.log10(this.findMaxPower(binPowers))
-        if (!(framePeakDb > MIN_CODED_LEVEL_DB)) {
+        const framePeakDb = convertPowerToDb(this.findMaxPower(binPowers))
+        if (framePeakDb <= MIN_CODED_LEVEL_DB) {
             return
         }
         const medianDb = Math.max(
-            10 * Math.log10(this.estimateMedianPower(binPowers)),
+            convertPowerToDb(this.estimateMedianPower(binPowers)),
             MIN_CODED_LEVEL_DB,
         )
         this.frameCount++

@@ -1,0 +1,172 @@
+import AppText from '@tonefall/components/atoms/AppText'
+import { useFormatters } from '@tonefall/hooks/useFormatters'
+import { useSetting } from '@tonefall/hooks/useSetting'
+import { useTheme } from '@tonefall/hooks/useTheme'
+import { radii, spacing } from '@tonefall/theme/metrics'
+import type { PlotPoint, PlotSize } from '@tonefall/types/plots'
+import { clamp } from '@tonefall/utils/clamp'
+import { findNearestNote, formatNoteName } from '@tonefall/utils/notes'
+import { TOP_OVERLAY_HEIGHT } from '@tonefall/utils/plot-area'
+import React from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+const READOUT_SIZE = { width: 188, height: 52 }
+/** Keeps the readout out from under the finger. */
+const FINGER_CLEARANCE = 36
+const RING_SIZE = 14
+/** Far below the noise of any microphone. */
+const DIGITAL_SILENCE_LEVEL_DB = -100
+
+interface PlotCursorProps {
+    position: PlotPoint
+    size: PlotSize
+    frequencyHz: number
+    /** Null where there is no frame. */
+    levelDb: number | null
+    timeText?: string
+}
+
+/** A crosshair with the frequency, note and level at its center. */
+const PlotCursor: React.FC<PlotCursorProps> = ({
+    position: { x, y },
+    size,
+    frequencyHz,
+    levelDb,
+    timeText,
+}) => {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const { formatNumber, formatSignedNumber } = useFormatters()
+    const [a4Hz] = useSetting('a4Hz')
+    const { noteName, offsetCents } = findNearestNote(frequencyHz, a4Hz)
+    const isMeasured = levelDb !== null && levelDb > DIGITAL_SILENCE_LEVEL_DB
+
+    const topAboveFinger = y - FINGER_CLEARANCE - READOUT_SIZE.height
+    const readoutPosition = {
+        left: clamp(
+            x - READOUT_SIZE.width / 2,
+            spacing.xs,
+            size.width - READOUT_SIZE.width - spacing.xs,
+        ),
+        top:
+            topAboveFinger >= TOP_OVERLAY_HEIGHT
+                ? topAboveFinger
+                : Math.min(
+                      Math.max(y + FINGER_CLEARANCE, TOP_OVERLAY_HEIGHT),
+                      size.height - READOUT_SIZE.height,
+                  ),
+    }
+
+    return (
+        <>
+            <View
+                style={[
+                    styles.verticalLine,
+                    { left: x, backgroundColor: colors.text },
+                ]}
+            />
+            <View
+                style={[
+                    styles.horizontalLine,
+                    { top: y, backgroundColor: colors.text },
+                ]}
+            />
+            <View
+                style={[
+                    styles.ring,
+                    { left: x, top: y, borderColor: colors.text },
+                ]}
+            />
+            <View
+                accessible
+                style={[
+                    styles.readout,
+                    readoutPosition,
+                    {
+                        backgroundColor: colors.surface,
+                        borderColor: colors.track,
+                    },
+                ]}
+            >
+                <View style={styles.row}>
+                    <AppText variant="control" allowFontScaling={false}>
+                        {t('plots.frequency', {
+                            frequency: formatNumber(
+                                frequencyHz,
+                                frequencyHz < 1000 ? 1 : 0,
+                            ),
+                        })}
+                    </AppText>
+                    <AppText
+                        variant="control"
+                        color="accent"
+                        allowFontScaling={false}
+                    >
+                        {t('plots.level', {
+                            level: formatNumber(isMeasured ? levelDb : null, 1),
+                        })}
+                    </AppText>
+                </View>
+                <View style={styles.row}>
+                    <AppText
+                        variant="control"
+                        color="secondaryAccent"
+                        allowFontScaling={false}
+                    >
+                        {t('plots.note', {
+                            note: formatNoteName(noteName),
+                            cents: formatSignedNumber(offsetCents),
+                        })}
+                    </AppText>
+                    <AppText
+                        variant="control"
+                        color="mutedText"
+                        allowFontScaling={false}
+                    >
+                        {timeText}
+                    </AppText>
+                </View>
+            </View>
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    verticalLine: {
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        width: 1,
+        marginLeft: -0.5,
+        opacity: 0.6,
+    },
+    horizontalLine: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        height: 1,
+        marginTop: -0.5,
+        opacity: 0.6,
+    },
+    ring: {
+        position: 'absolute',
+        width: RING_SIZE,
+        height: RING_SIZE,
+        marginLeft: -RING_SIZE / 2,
+        marginTop: -RING_SIZE / 2,
+        borderRadius: RING_SIZE / 2,
+        borderWidth: 2,
+    },
+    readout: {
+        ...READOUT_SIZE,
+        position: 'absolute',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.md,
+        borderRadius: radii.tile,
+        borderWidth: 1,
+    },
+    row: { flexDirection: 'row', justifyContent: 'space-between' },
+})
+
+export default PlotCursor
