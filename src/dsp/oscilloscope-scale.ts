@@ -1,4 +1,5 @@
 import type { Tone } from '@tonefall/models/tone'
+import { isNoiseWaveform } from '@tonefall/utils/tone-settings'
 
 import { MAX_OUTPUT_AMPLITUDE } from './output-shaping'
 import { getSweepFrequencyHz } from './tone-clip'
@@ -20,7 +21,7 @@ export function selectTimePerDivisionSec(
     tone: Tone,
     positionSec: number,
 ): number {
-    if (tone.waveform === 'white' || tone.waveform === 'pink') {
+    if (isNoiseWaveform(tone.waveform)) {
         return NOISE_TIME_STEP_SEC
     }
     const frequencyHz =
