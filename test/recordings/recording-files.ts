@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs'
 import path from 'node:path'
 
 import Papa from 'papaparse'
-import { WaveFile } from 'wavefile'
+
+import { readWavFile } from '../../dev/wav-file'
 
 type RecordingSet = 'sounds' | 'notes'
 
@@ -24,7 +25,5 @@ export function readRecording(
     set: RecordingSet,
     fileName: string,
 ): Float32Array {
-    const file = new WaveFile(readFileSync(getRecordingPath(set, fileName)))
-    file.toBitDepth('32f')
-    return Float32Array.from(file.getSamples())
+    return readWavFile(getRecordingPath(set, fileName)).samples
 }

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native'
+import FilledButton from '@tonefall/components/atoms/FilledButton'
+import StatusMessage from '@tonefall/components/molecules/StatusMessage'
+import { useAppSelector } from '@tonefall/hooks/useAppSelector'
+import { useTheme } from '@tonefall/hooks/useTheme'
+import type { LogFilter } from '@tonefall/store/detection-log'
+import {
+    selectAreDetectionsLoaded,
+    selectDetectionChunks,
+} from '@tonefall/store/reducers/detections'
+import { MAX_CONTENT_WIDTH } from '@tonefall/theme/metrics'
+import React, { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+
+import DetectionList from './DetectionList'
+import LogFilterBar from './LogFilterBar'
+
+interface DetectionLogProps {
+    isVisible: boolean
+}
+
+const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const navigation = useNavigation()
+    const [filter, setFilter] = useState<LogFilter>({})
+    const isLoaded = useAppSelector(selectAreDetectionsLoaded)
+    // A hidden log ignores changes, which arrive twice a second during capture.
+    const chunks = useAppSelector(
+        selectDetectionChunks,
+        (previous, next) => !isVisible || previous === next,
+    )
+
+    if (!isLoaded) {
+        return (
+            <ActivityIndicator
+                role="progressbar"
+                aria-label={t('common.loading')}
+                size="large"
+                color={colors.accent}
+                style={styles.column}
+            />
+        )
+    }
+    if (chunks.length === 0) {
+        return (
+            <StatusMessage
+                icon="ear-hearing"
+                title={t('log.empty.title')}
+                message={t('log.empty.message')}
+            >
+                <FilledButton
+                    label={t('log.empty.action')}
+                    onPress={() =>
+                        navigation.navigate('Tabs', { screen: 'Analyzer' })
+                    }
+                />
+            </StatusMessage>
+        )
+    }
+
+    return (
+        <View style={styles.column}>
+            <LogFilterBar
+                chunks={chunks}
+                filter={filter}
+                onChange={setFilter}
+            />
+            <DetectionList
+                // A new filter starts at the top of its first page.
+                key={filter.group ?? filter.categoryId}
+                chunks={chunks}
+                filter={filter}
+                onChangeFilter={setFilter}
+            />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    column: {
+        flex: 1,
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        alignSelf: 'center',
+    },
+})
+
+export default DetectionLog

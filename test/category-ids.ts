@@ -1,0 +1,5 @@
+import { findCategoryByName } from '@tonefall/utils/categories'
+
+export function getCategoryId(name: string): number {
+    return findCategoryByName(name)!.id
+}
