@@ -1,0 +1,58 @@
+import AppText from '@tonefall/components/atoms/AppText'
+import Card from '@tonefall/components/atoms/Card'
+import PlotSurface from '@tonefall/components/atoms/PlotSurface'
+import SizedView, { type Size } from '@tonefall/components/atoms/SizedView'
+import { radii, spacing } from '@tonefall/theme/metrics'
+import React, { type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+interface RoomChartCardProps {
+    title: string
+    description: string
+    /** Spoken in place of the chart. */
+    summary: string
+    /** Explains missing values. */
+    footnote: string | null
+    children: (size: Size) => ReactNode
+}
+
+const RoomChartCard: React.FC<RoomChartCardProps> = ({
+    title,
+    description,
+    summary,
+    footnote,
+    children,
+}) => (
+    <Card style={styles.card}>
+        <View style={styles.text}>
+            <AppText role="heading" variant="sectionTitle">
+                {title}
+            </AppText>
+            <AppText variant="caption" color="mutedText">
+                {description}
+            </AppText>
+        </View>
+        <PlotSurface
+            accessible
+            role="img"
+            aria-label={summary}
+            style={styles.plot}
+        >
+            <SizedView style={styles.chart}>{children}</SizedView>
+        </PlotSurface>
+        {footnote && (
+            <AppText variant="caption" color="mutedText" style={styles.text}>
+                {footnote}
+            </AppText>
+        )}
+    </Card>
+)
+
+const styles = StyleSheet.create({
+    card: { padding: spacing.sm },
+    text: { padding: spacing.sm },
+    plot: { borderRadius: radii.tile, paddingTop: spacing.xs },
+    chart: { height: 184 },
+})
+
+export default RoomChartCard

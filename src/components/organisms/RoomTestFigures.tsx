@@ -1,0 +1,139 @@
+import AppText from '@tonefall/components/atoms/AppText'
+import Card from '@tonefall/components/atoms/Card'
+import Readout from '@tonefall/components/atoms/Readout'
+import {
+    getMidReverberationTimeSec,
+    getResponseVariationDb,
+    MID_BAND_RANGE,
+    VARIATION_RANGE,
+} from '@tonefall/dsp/room-test-figures'
+import { useFormatters } from '@tonefall/hooks/useFormatters'
+import { useTheme } from '@tonefall/hooks/useTheme'
+import type { RoomTestResult } from '@tonefall/models/room-test'
+import { spacing } from '@tonefall/theme/metrics'
+import React, { type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Divider } from 'react-native-paper'
+import Svg, { Path } from 'react-native-svg'
+
+const FIGURES = [
+    {
+        name: 'reverberation',
+        getValue: getMidReverberationTimeSec,
+        range: MID_BAND_RANGE,
+        unit: 's',
+        fractionDigitCount: 2,
+    },
+    {
+        name: 'variation',
+        getValue: getResponseVariationDb,
+        range: VARIATION_RANGE,
+        unit: 'dB',
+        fractionDigitCount: 1,
+    },
+] as const
+
+interface RoomTestFiguresProps {
+    latest: RoomTestResult
+    previous?: RoomTestResult
+}
+
+/** The key figures, and the legend of both charts. */
+const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
+    latest,
+    previous,
+}) => {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const { formatDay, formatFrequencyRange, formatNumber, formatTime } =
+        useFormatters()
+
+    const renderLegendEntry = (
+        run: 'latest' | 'previous',
+        { measuredAt }: RoomTestResult,
+    ): ReactNode => (
+        <View style={styles.legendEntry}>
+            <Svg aria-hidden width={18} height={4}>
+                <Path
+                    d="M0 2H18"
+                    strokeWidth={3}
+                    stroke={
+                        run === 'latest'
+                            ? colors.accent
+                            : colors.secondaryAccent
+                    }
+                    strokeDasharray={run === 'latest' ? undefined : '4 3'}
+                />
+            </Svg>
+            <AppText variant="caption" style={styles.legendText}>
+                {t('roomTest.runLabel', {
+                    run: t(`roomTest.${run}`),
+                    day: formatDay(measuredAt),
+                    time: formatTime(measuredAt),
+                })}
+            </AppText>
+        </View>
+    )
+
+    return (
+        <Card style={styles.card}>
+            <View style={styles.figures}>
+                {FIGURES.map(
+                    ({ name, getValue, range, unit, fractionDigitCount }) => (
+                        <View key={name} style={styles.figure}>
+                            <Readout
+                                label={t(`roomTest.figures.${name}`)}
+                                value={formatNumber(
+                                    getValue(latest),
+                                    fractionDigitCount,
+                                )}
+                                unit={unit}
+                                color="accent"
+                            />
+                            <AppText variant="footnote" color="mutedText">
+                                {formatFrequencyRange(range)}
+                            </AppText>
+                            {previous && (
+                                <AppText
+                                    variant="caption"
+                                    color="secondaryAccent"
+                                >
+                                    {t('roomTest.figures.previous', {
+                                        value: `${formatNumber(getValue(previous), fractionDigitCount)} ${unit}`,
+                                    })}
+                                </AppText>
+                            )}
+                        </View>
+                    ),
+                )}
+            </View>
+            <Divider />
+            <View style={styles.legend}>
+                {renderLegendEntry('latest', latest)}
+                {previous ? (
+                    renderLegendEntry('previous', previous)
+                ) : (
+                    <AppText variant="caption" color="mutedText">
+                        {t('roomTest.compareHint')}
+                    </AppText>
+                )}
+            </View>
+        </Card>
+    )
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.md },
+    figures: { flexDirection: 'row', gap: spacing.md },
+    figure: { flex: 1 },
+    legend: { gap: spacing.xs },
+    legendEntry: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+    },
+    legendText: { flex: 1 },
+})
+
+export default RoomTestFigures
