@@ -6,7 +6,7 @@ import { createArtClip } from '@tonefall/dsp/art-clip'
 import {
     applyArtEffects,
     convertImageToGrid,
-    hasLightBackground,
+    getDefaultEffects,
     isBlankGrid,
 } from '@tonefall/dsp/art-conversion'
 import type { AudioClip } from '@tonefall/types/playback'
@@ -28,6 +28,8 @@ export async function loadArtClip(
     if (isBlankGrid(grid)) {
         throw new Error(`${imageFilePath} has a single colour`)
     }
-    const effects = { isInverted: hasLightBackground(grid), isOutlined: false }
-    return createArtClip(applyArtEffects(grid, effects), PRESET_RANGES[preset])
+    return createArtClip(
+        applyArtEffects(grid, getDefaultEffects(grid)),
+        PRESET_RANGES[preset],
+    )
 }

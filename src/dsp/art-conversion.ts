@@ -69,8 +69,8 @@ export function isBlankGrid({ cells }: ArtGrid): boolean {
     return cells.every(brightness => brightness === 0)
 }
 
-/** True when the border cells are light on average: Invert then starts switched on. */
-export function hasLightBackground({ columnCount, cells }: ArtGrid): boolean {
+/** True when the border cells are light on average. */
+function hasLightBackground({ columnCount, cells }: ArtGrid): boolean {
     const lastRowOffset = cells.length - columnCount
     let sum = 0
     for (let column = 0; column < columnCount; column++) {
@@ -80,6 +80,11 @@ export function hasLightBackground({ columnCount, cells }: ArtGrid): boolean {
         sum += cells[offset] + cells[offset + columnCount - 1]
     }
     return sum / (2 * (columnCount + ART_ROW_COUNT)) > MID_BRIGHTNESS
+}
+
+/** A light background is inverted, so that the subject sounds and not the paper around it. */
+export function getDefaultEffects(grid: ArtGrid): ArtEffects {
+    return { isInverted: hasLightBackground(grid), isOutlined: false }
 }
 
 /** Sobel gradient magnitude, with the border cells repeated outward. */

@@ -1,3 +1,4 @@
+import { HOP_DURATION_SEC } from './audio-constants'
 import { clamp } from './clamp'
 
 export const ART_ROW_COUNT = 128
@@ -21,4 +22,8 @@ export function getArtColumnCount(width: number, height: number): number {
         MIN_ART_COLUMN_COUNT,
         MAX_ART_COLUMN_COUNT,
     )
+}
+
+export function getArtDurationSec(columnCount: number): number {
+    return columnCount * HOP_DURATION_SEC
 }

@@ -5,7 +5,10 @@ import {
     type ArtGrid,
     MAX_BRIGHTNESS,
 } from '@tonefall/utils/art-grid'
-import { createColormapTable, getColormapColor } from '@tonefall/utils/colormaps'
+import {
+    createColormapTable,
+    getColormapColor,
+} from '@tonefall/utils/colormaps'
 
 /** The colormap entries of a black and a white cell, which keep a picture apart from the plot background. */
 const BLACK_ENTRY_INDEX = 20
@@ -41,7 +44,9 @@ export function createArtGridUri(
     const image = Skia.Image.MakeImage(imageInfo, data, 4 * columnCount)
     data.dispose()
     if (!image) {
-        throw new Error(`${cells.length} cells do not fill ${columnCount} columns`)
+        throw new Error(
+            `${cells.length} cells do not fill ${columnCount} columns`,
+        )
     }
     const pngBase64 = image.encodeToBase64()
     image.dispose()

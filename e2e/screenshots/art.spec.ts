@@ -1,0 +1,101 @@
+import { createBlackPngFile } from '../../test/image-files'
+import { createDrawingFile, importImageFile } from '../art-files'
+import { expect, type Preview, test } from '../preview'
+
+async function startPlayback(preview: Preview) {
+    await preview.pressButton('Play')
+    await preview.pressButton('Play now')
+}
+
+async function waitUntilPlayed({ page }: Preview, positionSec: number) {
+    await page.waitForFunction(
+        minSec =>
+            Number(
+                document.querySelector('[role=progressbar]')?.ariaValueNow,
+            ) >= minSec,
+        positionSec,
+    )
+}
+
+test('art: shapes and playback', async ({ preview }) => {
+    await preview.open({ source: 'silence' })
+    await preview.pressTab('Art')
+    await preview.saveScreenshot('art-full-range')
+    await preview.pressButton('Use Birding')
+    await preview.saveScreenshot('art')
+    await preview.pressButton('Play')
+    await preview.saveScreenshot('art-volume-warning')
+    await preview.pressButton('Play now')
+    await waitUntilPlayed(preview, 4)
+    await preview.saveScreenshot('art-playing')
+    await expect(preview.getControl('button', 'Play')).toBeVisible()
+    await startPlayback(preview)
+    await waitUntilPlayed(preview, 1)
+    await preview.control('interruptPlayback', 'headphonesUnplugged')
+    await preview.saveScreenshot('art-paused')
+    await startPlayback(preview)
+    await waitUntilPlayed(preview, 1)
+    await preview.control('interruptPlayback', 'error')
+    await preview.saveScreenshot('art-failed')
+})
+
+test('art: imports', async ({ preview }) => {
+    await preview.open({
+        source: 'silence',
+        storedData: { settings: { preset: 'birding' } },
+    })
+    await preview.pressTab('Art')
+    const fileChooser = preview.page.waitForEvent('filechooser')
+    await preview.pressButton('Import image')
+    await preview.saveScreenshot('art-importing')
+    const buffer = await createDrawingFile(preview)
+    await (
+        await fileChooser
+    ).setFiles({ name: 'Hello.png', mimeType: 'image/png', buffer })
+    await preview.saveScreenshot('art-imported')
+    await preview.pressButton('Outline')
+    await preview.saveScreenshot('art-outline')
+
+    const refusedFiles = {
+        'too-large': Buffer.alloc(21e6),
+        'too-many-pixels': Buffer.from(createBlackPngFile(20000, 15000)),
+        unreadable: Buffer.from('not an image'),
+        blank: Buffer.from(createBlackPngFile(1, 1)),
+    }
+    for (const [name, file] of Object.entries(refusedFiles)) {
+        await importImageFile(preview, `${name}.png`, file)
+        await expect(preview.page.getByText('Image not imported')).toBeVisible()
+        await preview.saveScreenshot(`art-refused-${name}`)
+        await preview.pressButton('Cancel')
+    }
+    await preview.pressButton('Delete Hello')
+    await preview.saveScreenshot('art-delete')
+})
+
+test('art: light theme, denied microphone and sizes', async ({ preview }) => {
+    await preview.open({
+        permission: 'blocked',
+        storedData: {
+            settings: {
+                themeMode: 'light',
+                preset: 'music',
+                hasRequestedMicrophone: true,
+            },
+        },
+    })
+    await preview.pressTab('Art')
+    await preview.getControl('radio', 'Cat').click()
+    await startPlayback(preview)
+    await waitUntilPlayed(preview, 2)
+    await preview.saveScreenshot('art-playing-denied')
+    await importImageFile(
+        preview,
+        'A greeting for the spectrogram.png',
+        await createDrawingFile(preview),
+    )
+    await preview.saveScreenshot('art-light')
+    for (const device of ['small', 'landscape', 'tablet'] as const) {
+        await preview.setDevice(device)
+        await preview.saveScreenshot(`art-${device}`)
+    }
+})

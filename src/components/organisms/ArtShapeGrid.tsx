@@ -1,0 +1,62 @@
+import ChoiceTile from '@tonefall/components/molecules/ChoiceTile'
+import { spacing } from '@tonefall/theme/metrics'
+import {
+    ART_SHAPES,
+    type ArtShape,
+    getShapePath,
+    SHAPE_BOX_SIZE,
+} from '@tonefall/utils/art-shapes'
+import React from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+
+const ICON_SIZE = 24
+const VIEW_BOX = `0 0 ${SHAPE_BOX_SIZE} ${SHAPE_BOX_SIZE}`
+
+interface ArtShapeGridProps {
+    selectedShape: ArtShape | null
+    onSelect: (shape: ArtShape) => void
+}
+
+const ArtShapeGrid: React.FC<ArtShapeGridProps> = ({
+    selectedShape,
+    onSelect,
+}) => {
+    const { t } = useTranslation()
+
+    return (
+        <View role="radiogroup" style={styles.grid}>
+            {ART_SHAPES.map(shape => (
+                <ChoiceTile
+                    key={shape}
+                    label={t(`art.shapes.${shape}`)}
+                    isSelected={shape === selectedShape}
+                    onPress={() => onSelect(shape)}
+                    renderIcon={color => (
+                        <Svg
+                            width={ICON_SIZE}
+                            height={ICON_SIZE}
+                            viewBox={VIEW_BOX}
+                        >
+                            <Path
+                                d={getShapePath(shape)}
+                                fill={color}
+                                fillRule="evenodd"
+                            />
+                        </Svg>
+                    )}
+                    style={styles.tile}
+                />
+            ))}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+    // Four tiles per row.
+    tile: { flexBasis: '21%', flexGrow: 1 },
+})
+
+export default ArtShapeGrid

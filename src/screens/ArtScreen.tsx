@@ -1,0 +1,118 @@
+import { useIsFocused } from '@react-navigation/native'
+import FilledButton from '@tonefall/components/atoms/FilledButton'
+import OutlinedButton from '@tonefall/components/atoms/OutlinedButton'
+import ArtImportFailureDialog from '@tonefall/components/molecules/ArtImportFailureDialog'
+import PlaybackNotice from '@tonefall/components/molecules/PlaybackNotice'
+import ScreenLayout from '@tonefall/components/molecules/ScreenLayout'
+import SettingsAction from '@tonefall/components/molecules/SettingsAction'
+import VolumeWarningDialog from '@tonefall/components/molecules/VolumeWarningDialog'
+import ArtControls from '@tonefall/components/organisms/ArtControls'
+import ArtLiveView from '@tonefall/components/organisms/ArtLiveView'
+import ArtPreview from '@tonefall/components/organisms/ArtPreview'
+import CaptureNotice from '@tonefall/components/organisms/CaptureNotice'
+import { useArtImport } from '@tonefall/hooks/useArtImport'
+import { useArtPlayback } from '@tonefall/hooks/useArtPlayback'
+import { useArtSelection } from '@tonefall/hooks/useArtSelection'
+import { useCaptureRequest } from '@tonefall/hooks/useCaptureRequest'
+import { useCaptureState } from '@tonefall/hooks/useCaptureState'
+import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
+import { useVolumeWarning } from '@tonefall/hooks/useVolumeWarning'
+import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import React from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+const ArtScreen: React.FC = () => {
+    const { t } = useTranslation()
+    const isFocused = useIsFocused()
+    const isLandscape = useIsLandscape()
+    const selection = useArtSelection()
+    const { source, grid, selectSource } = selection
+    const artImport = useArtImport(image => selectSource({ image }))
+    const playback = useArtPlayback(grid)
+    const volumeWarning = useVolumeWarning(playback.play)
+    const captureState = useCaptureState()
+
+    const isPlaying = playback.state.status === 'playing'
+    const isImporting = artImport.status === 'importing'
+    const needsCapture = isFocused && (isPlaying || playback.hasJustCompleted)
+    const isLiveViewShown = needsCapture && captureState.status === 'running'
+    useCaptureRequest(needsCapture)
+
+    const buttons = (
+        <View style={styles.buttons}>
+            <OutlinedButton
+                label={t('art.import')}
+                isDisabled={isPlaying || isImporting}
+                onPress={artImport.importImage}
+                style={styles.button}
+            />
+            <FilledButton
+                label={t(isPlaying ? 'common.stop' : 'common.play')}
+                icon={isPlaying ? 'stop' : 'play'}
+                isDisabled={isImporting}
+                onPress={
+                    isPlaying ? playback.stop : volumeWarning.requestPlayback
+                }
+                style={styles.button}
+            />
+        </View>
+    )
+
+    return (
+        <ScreenLayout title={t('common.tabs.Art')} actions={<SettingsAction />}>
+            <View
+                style={[
+                    styles.content,
+                    isLandscape ? styles.row : styles.column,
+                ]}
+            >
+                <View style={isLandscape ? styles.pane : styles.previewPane}>
+                    <ArtPreview
+                        source={source}
+                        grid={grid}
+                        hasPlayhead={isPlaying && isFocused}
+                        isImporting={isImporting}
+                    />
+                    {isLandscape && buttons}
+                </View>
+                <View style={styles.pane}>
+                    <PlaybackNotice state={playback.state} />
+                    {isPlaying && <CaptureNotice />}
+                    {isLiveViewShown && (
+                        <ArtLiveView columnCount={grid.columnCount} />
+                    )}
+                    <ArtControls
+                        selection={selection}
+                        isHidden={isLiveViewShown}
+                        onImport={artImport.importImage}
+                    />
+                    {!isLandscape && buttons}
+                </View>
+            </View>
+            <VolumeWarningDialog {...volumeWarning.dialogProps} />
+            <ArtImportFailureDialog artImport={artImport} />
+        </ScreenLayout>
+    )
+}
+
+const styles = StyleSheet.create({
+    content: {
+        flex: 1,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.md,
+    },
+    row: { flexDirection: 'row', gap: spacing.lg },
+    column: {
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        alignSelf: 'center',
+        gap: spacing.sm,
+    },
+    previewPane: { height: '36%' },
+    pane: { flex: 1, gap: spacing.sm },
+    buttons: { flexDirection: 'row', gap: spacing.sm },
+    button: { flex: 1 },
+})
+
+export default ArtScreen
