@@ -154,7 +154,8 @@ export class PagedCollection<Item> {
 
     /** The last page if `record` fits into it, else a new page. */
     private allocatePage(record: Item): Page<Item> {
-        const lastPage = this.pages.at(-1)
+        const lastPage: Page<Item> | undefined =
+            this.pages[this.pages.length - 1]
         if (lastPage?.reserveSpace(record)) {
             return lastPage
         }
