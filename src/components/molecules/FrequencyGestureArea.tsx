@@ -71,15 +71,13 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
         isGestureActive.current = true
         zoom.applyZoom(step)
     }
-    const sharedConfig = {
-        disableReanimated: true,
-        onDeactivate: () => {
-            isGestureActive.current = false
-        },
+    const endGesture = (): void => {
+        isGestureActive.current = false
     }
 
     const pinchGesture = usePinchGesture({
-        ...sharedConfig,
+        disableReanimated: true,
+        onDeactivate: endGesture,
         testID: 'frequency-pinch',
         onUpdate: ({ scaleChange, focalX, focalY }) => {
             const fraction = getFraction(focalX, focalY)
@@ -92,7 +90,8 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
     })
     // It also claims two fingers before the pager can take them for a swipe.
     const shiftGesture = usePanGesture({
-        ...sharedConfig,
+        disableReanimated: true,
+        onDeactivate: endGesture,
         minPointers: 2,
         minDistance: 0,
         averageTouches: true,
@@ -104,7 +103,8 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
             }),
     })
     const cursorGesture = usePanGesture({
-        ...sharedConfig,
+        disableReanimated: true,
+        onDeactivate: endGesture,
         testID: 'frequency-cursor',
         maxPointers: 1,
         activateAfterLongPress: LONG_PRESS_DURATION_MS,
@@ -112,7 +112,7 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
         onUpdate: moveCursor,
     })
     const dismissGesture = useTapGesture({
-        ...sharedConfig,
+        disableReanimated: true,
         testID: 'frequency-tap',
         maxDuration: LONG_PRESS_DURATION_MS,
         maxDistance: 10,
