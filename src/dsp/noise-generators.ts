@@ -9,7 +9,7 @@ const SEED_MULTIPLIER = 0x9e3779b9
 
 /** RMS of the pink filter's output for uniform input within ±1. */
 const PINK_FILTER_RMS = 1.7625
-/** About one sample in a million exceeds this multiple of the RMS and is limited. */
+/** Fewer than one sample in 100,000 exceeds this multiple of the RMS and is limited. */
 const PINK_CREST_FACTOR = 4.5
 
 /** Uniform noise within ±`amplitude`, from Marsaglia's xorshift32. */

@@ -5,7 +5,7 @@ export type PeriodicWaveform = 'sine' | 'square' | 'sawtooth' | 'triangle'
 /** Below the Nyquist frequency of 44.1 kHz hardware, to which the system may resample. */
 const MAX_HARMONIC_FREQUENCY_HZ = 22000
 const MIN_TABLE_SIZE = 4096
-/** With this many entries per period of the highest harmonic, the interpolation images sum to less than −65 dBc. */
+/** With this many entries per period of the highest harmonic, the interpolation images sum to less than −60 dBc. */
 const MIN_ENTRIES_PER_PERIOD = 7
 
 /** Fourier sine coefficients. Every waveform rises through zero at phase 0. */
