@@ -1,10 +1,22 @@
 import type { FrequencyRange } from '@tonefall/utils/frequency-presets'
 import { parseNumber } from '@tonefall/utils/parse-number'
 import dayjs, { type ConfigType } from 'dayjs'
+import durationPlugin from 'dayjs/plugin/duration'
 import type { TFunction } from 'i18next'
+
+dayjs.extend(durationPlugin)
 
 /** Shown in place of a value that does not exist. */
 export const NO_VALUE = '—'
+
+/** A running clock: `0:42`, `12:05` or `1:02:03`. */
+export function formatElapsedTime(elapsedSec: number): string {
+    const elapsedTime = dayjs.duration(Math.floor(elapsedSec), 'seconds')
+    const hours = Math.floor(elapsedTime.asHours())
+    return hours > 0
+        ? `${hours}:${elapsedTime.format('mm:ss')}`
+        : elapsedTime.format('m:ss')
+}
 
 export interface Formatters {
     /** `3,082` or `−54.1`; null gives `NO_VALUE`. */

@@ -10,6 +10,7 @@ import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import AboutScreen from '@tonefall/screens/AboutScreen'
 import ExportScreen from '@tonefall/screens/ExportScreen'
+import LicencesScreen from '@tonefall/screens/LicencesScreen'
 import RoomTestScreen from '@tonefall/screens/RoomTestScreen'
 import SessionScreen from '@tonefall/screens/SessionScreen'
 import SettingsScreen from '@tonefall/screens/SettingsScreen'
@@ -90,6 +91,10 @@ const RootNavigator: React.FC = () => {
                             component={RoomTestScreen}
                         />
                         <Stack.Screen name="About" component={AboutScreen} />
+                        <Stack.Screen
+                            name="Licences"
+                            component={LicencesScreen}
+                        />
                     </>
                 ) : (
                     <Stack.Screen name="Welcome" component={WelcomeScreen} />

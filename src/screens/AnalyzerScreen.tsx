@@ -1,5 +1,83 @@
+import { useIsFocused } from '@react-navigation/native'
+import ScreenFrame from '@tonefall/components/molecules/ScreenFrame'
+import ScreenHeader from '@tonefall/components/molecules/ScreenHeader'
+import SettingsAction from '@tonefall/components/molecules/SettingsAction'
+import UnderlinedTabBar from '@tonefall/components/molecules/UnderlinedTabBar'
+import AnalyzerPager from '@tonefall/components/organisms/AnalyzerPager'
+import AnalyzerReadouts from '@tonefall/components/organisms/AnalyzerReadouts'
+import AnalyzerToolbar from '@tonefall/components/organisms/AnalyzerToolbar'
+import { useAnalyzerTabs } from '@tonefall/hooks/useAnalyzerTabs'
+import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
+import { useTheme } from '@tonefall/hooks/useTheme'
+import { useViewSharing } from '@tonefall/hooks/useViewSharing'
+import { spacing } from '@tonefall/theme/metrics'
 import React from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-const AnalyzerScreen: React.FC = () => null
+/** Below this window width, the title and the toolbar labels give their space to the plot. */
+const MIN_REGULAR_WIDTH = 360
+
+const AnalyzerScreen: React.FC = () => {
+    const { t } = useTranslation()
+    const { colors } = useTheme()
+    const isFocused = useIsFocused()
+    const isLandscape = useIsLandscape()
+    const isCompact =
+        useWindowDimensions().width < MIN_REGULAR_WIDTH || isLandscape
+    const tabProps = useAnalyzerTabs()
+    const { viewRef, isSharing, shareView } = useViewSharing()
+
+    return (
+        <ScreenFrame>
+            {!isCompact && (
+                <ScreenHeader
+                    title={t('common.tabs.Analyzer')}
+                    actions={<SettingsAction />}
+                />
+            )}
+            <View style={[styles.fill, isLandscape && styles.row]}>
+                <View
+                    ref={viewRef}
+                    collapsable={false}
+                    style={[
+                        styles.fill,
+                        { backgroundColor: colors.background },
+                    ]}
+                >
+                    <View
+                        style={[
+                            isCompact && styles.compactHeader,
+                            isLandscape && styles.row,
+                        ]}
+                    >
+                        <AnalyzerReadouts
+                            isVisible={isFocused}
+                            style={isLandscape && styles.sideReadouts}
+                        />
+                        <View style={isLandscape && styles.sideTabs}>
+                            <UnderlinedTabBar {...tabProps} />
+                        </View>
+                    </View>
+                    <AnalyzerPager {...tabProps} />
+                </View>
+                <AnalyzerToolbar
+                    isVertical={isLandscape}
+                    isCompact={isCompact}
+                    isSharing={isSharing}
+                    onScreenshot={shareView}
+                />
+            </View>
+        </ScreenFrame>
+    )
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    row: { flexDirection: 'row' },
+    compactHeader: { paddingTop: spacing.xs },
+    sideReadouts: { width: 336 },
+    sideTabs: { flex: 1, justifyContent: 'flex-end' },
+})
 
 export default AnalyzerScreen

@@ -30,6 +30,7 @@ export function connectSettings({
     store,
     analyzerEngine,
     spectrogramEngine,
+    readoutClock,
     i18n,
 }: Runtime): () => void {
     const applyLanguage = (): void => {
@@ -75,7 +76,10 @@ export function connectSettings({
                     disabledCategoryIds: selectDisabledCategoryIds(state),
                 }
             },
-            options => analyzerEngine.configure(options),
+            options => {
+                analyzerEngine.configure(options)
+                readoutClock.emitTick()
+            },
         ),
         observeStore(
             store,

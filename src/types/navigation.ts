@@ -20,6 +20,7 @@ export type RootStackParamList = {
     RoomTest: undefined
     WhatsNew: undefined
     About: undefined
+    Licences: undefined
 }
 
 declare global {

@@ -1,6 +1,10 @@
 import Slider from '@react-native-community/slider'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { MIN_TOUCH_TARGET } from '@tonefall/theme/metrics'
+import {
+    ADJUSTMENT_ACTIONS,
+    getAdjustmentDirection,
+} from '@tonefall/utils/adjustment-actions'
 import { clamp } from '@tonefall/utils/clamp'
 import React from 'react'
 import {
@@ -11,8 +15,6 @@ import {
     type ViewStyle,
 } from 'react-native'
 
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
-
 interface ValueSliderProps {
     /** Spoken by screen readers, with `valueText`. */
     label: string
@@ -22,6 +24,7 @@ interface ValueSliderProps {
     step: number
     /** The change per screen-reader action. */
     accessibilityStep?: number
+    isDisabled?: boolean
     onChange: (value: number) => void
     style?: StyleProp<ViewStyle>
 }
@@ -33,6 +36,7 @@ const ValueSlider: React.FC<ValueSliderProps> = ({
     range,
     step,
     accessibilityStep = step,
+    isDisabled = false,
     onChange,
     style,
 }) => {
@@ -42,10 +46,8 @@ const ValueSlider: React.FC<ValueSliderProps> = ({
     const reportValue = (rawValue: number): void =>
         onChange(clamp(Number(rawValue.toFixed(5)), range.min, range.max))
 
-    const adjustValue = ({ nativeEvent }: AccessibilityActionEvent): void => {
-        const direction = nativeEvent.actionName === 'increment' ? 1 : -1
-        reportValue(value + direction * accessibilityStep)
-    }
+    const adjustValue = (event: AccessibilityActionEvent): void =>
+        reportValue(value + getAdjustmentDirection(event) * accessibilityStep)
 
     // The wrapper is the accessible element, because the native slider speaks a percentage instead of `valueText`.
     return (
@@ -54,13 +56,15 @@ const ValueSlider: React.FC<ValueSliderProps> = ({
             role="slider"
             aria-label={label}
             aria-valuetext={valueText}
+            aria-disabled={isDisabled}
             accessibilityActions={ADJUSTMENT_ACTIONS}
-            onAccessibilityAction={adjustValue}
+            onAccessibilityAction={isDisabled ? undefined : adjustValue}
             style={style}
         >
             <View aria-hidden>
                 <Slider
                     tapToSeek
+                    disabled={isDisabled}
                     value={value}
                     minimumValue={range.min}
                     maximumValue={range.max}

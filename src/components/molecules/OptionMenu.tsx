@@ -19,6 +19,8 @@ interface OptionMenuProps<Value> {
     selectedValue: Value
     onSelect: (value: Value) => void
     renderAnchor: (openMenu: () => void) => ReactNode
+    /** Further controls below the options. With them, a selection leaves the menu open. */
+    footer?: ReactNode
 }
 
 /** A single-choice menu that opens beside its anchor. */
@@ -27,13 +29,14 @@ const OptionMenu = <Value,>({
     selectedValue,
     onSelect,
     renderAnchor,
+    footer,
 }: OptionMenuProps<Value>): ReactNode => {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const [isOpen, setIsOpen] = useState(false)
 
     const selectValue = (value: Value): void => {
-        setIsOpen(false)
+        setIsOpen(footer !== undefined)
         onSelect(value)
     }
 
@@ -54,6 +57,7 @@ const OptionMenu = <Value,>({
                         onPress={() => selectValue(value)}
                     />
                 ))}
+                {footer}
             </View>
         </Menu>
     )

@@ -1,6 +1,6 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import ValueSlider from '@tonefall/components/atoms/ValueSlider'
-import { spacing } from '@tonefall/theme/metrics'
+import { DISABLED_OPACITY, spacing } from '@tonefall/theme/metrics'
 import React, { type ComponentProps } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -9,7 +9,9 @@ const SliderRow: React.FC<ComponentProps<typeof ValueSlider>> = ({
     style,
     ...sliderProps
 }) => (
-    <View style={[styles.row, style]}>
+    <View
+        style={[styles.row, sliderProps.isDisabled && styles.disabled, style]}
+    >
         <View aria-hidden style={styles.heading}>
             <AppText variant="rowTitle" style={styles.label}>
                 {sliderProps.label}
@@ -24,6 +26,7 @@ const SliderRow: React.FC<ComponentProps<typeof ValueSlider>> = ({
 
 const styles = StyleSheet.create({
     row: { paddingTop: spacing.md },
+    disabled: { opacity: DISABLED_OPACITY },
     heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     label: { flex: 1 },
     value: { fontVariant: ['tabular-nums'] },

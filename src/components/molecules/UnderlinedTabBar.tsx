@@ -3,7 +3,7 @@ import Touchable from '@tonefall/components/atoms/Touchable'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
-import React, { useEffect, useRef, useState } from 'react'
+import React, { type ReactNode, useEffect, useRef, useState } from 'react'
 import { type LayoutRectangle, ScrollView, StyleSheet } from 'react-native'
 import Animated, {
     useAnimatedStyle,
@@ -14,18 +14,18 @@ import Animated, {
 /** Part of the previous tab that stays visible when the bar scrolls. */
 const SCROLL_MARGIN = 96
 
-interface UnderlinedTabBarProps {
-    tabs: { key: string; title: string }[]
-    selectedKey: string
-    onSelect: (key: string) => void
+export interface UnderlinedTabBarProps<Key extends string> {
+    tabs: { key: Key; title: string }[]
+    selectedKey: Key
+    onSelect: (key: Key) => void
 }
 
 /** Tabs share the width in proportion to their titles, and scroll when the titles need more. */
-const UnderlinedTabBar: React.FC<UnderlinedTabBarProps> = ({
+const UnderlinedTabBar = <Key extends string>({
     tabs,
     selectedKey,
     onSelect,
-}) => {
+}: UnderlinedTabBarProps<Key>): ReactNode => {
     const { colors } = useTheme()
     const isMotionReduced = useReducedMotion()
     const scrollView = useRef<ScrollView>(null)

@@ -3,12 +3,13 @@ import React, { type ReactNode } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import { TabView } from 'react-native-tab-view'
 
-import UnderlinedTabBar from './UnderlinedTabBar'
+import UnderlinedTabBar, {
+    type UnderlinedTabBarProps,
+} from './UnderlinedTabBar'
 
-interface UnderlinedTabViewProps<Key extends string> {
-    tabs: { key: Key; title: string }[]
-    selectedKey: Key
-    onSelect: (key: Key) => void
+interface UnderlinedTabViewProps<
+    Key extends string,
+> extends UnderlinedTabBarProps<Key> {
     /** `isVisible` is true for the selected page while the screen is focused. */
     renderPage: (key: Key, isVisible: boolean) => ReactNode
     /** False when the pages have horizontal gestures of their own. */

@@ -1,5 +1,82 @@
-import React from 'react'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { FlashList } from '@shopify/flash-list'
+import CardSegment from '@tonefall/components/atoms/CardSegment'
+import FilledButton from '@tonefall/components/atoms/FilledButton'
+import LoadingIndicator from '@tonefall/components/atoms/LoadingIndicator'
+import SessionRow from '@tonefall/components/molecules/SessionRow'
+import StatusMessage from '@tonefall/components/molecules/StatusMessage'
+import { useAppSelector } from '@tonefall/hooks/useAppSelector'
+import {
+    selectAreSessionsLoaded,
+    selectSessions,
+} from '@tonefall/store/reducers/sessions'
+import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import React, { useCallback } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
-const SessionList: React.FC = () => null
+const SessionList: React.FC = () => {
+    const { t } = useTranslation()
+    const navigation = useNavigation()
+    const isFocused = useIsFocused()
+    const isLoaded = useAppSelector(selectAreSessionsLoaded)
+    // A hidden list ignores changes, which arrive twice a second during capture.
+    const sessions = useAppSelector(
+        selectSessions,
+        (previous, next) => !isFocused || previous === next,
+    )
+    const openSession = useCallback(
+        (sessionId: string) => navigation.navigate('Session', { sessionId }),
+        [navigation],
+    )
+
+    if (!isLoaded) {
+        return <LoadingIndicator />
+    }
+    if (sessions.length === 0) {
+        return (
+            <StatusMessage
+                icon="chart-areaspline"
+                title={t('session.empty.title')}
+                message={t('session.empty.message')}
+            >
+                <FilledButton
+                    label={t('log.empty.action')}
+                    onPress={() =>
+                        navigation.navigate('Tabs', { screen: 'Analyzer' })
+                    }
+                />
+            </StatusMessage>
+        )
+    }
+    return (
+        <View style={styles.column}>
+            <FlashList
+                data={sessions}
+                keyExtractor={({ id }) => id}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={styles.content}
+                renderItem={({ item, index }) => (
+                    <CardSegment
+                        isFirst={index === 0}
+                        isLast={index === sessions.length - 1}
+                    >
+                        <SessionRow session={item} onPress={openSession} />
+                    </CardSegment>
+                )}
+            />
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    column: {
+        flex: 1,
+        width: '100%',
+        maxWidth: MAX_CONTENT_WIDTH,
+        alignSelf: 'center',
+    },
+    content: { padding: spacing.lg },
+})
 
 export default SessionList
