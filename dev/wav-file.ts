@@ -33,6 +33,9 @@ function decodeWav(bytes: Uint8Array): WavAudio {
         )
     }
     const interleaved = readFullScaleSamples(wav)
+    if (interleaved.length === 0) {
+        throw new Error('The file has no samples')
+    }
     const samples = new Float32Array(
         Math.floor(interleaved.length / numChannels),
     )

@@ -1,6 +1,6 @@
 /**
  * An order-8 elliptic low-pass: within ±0.015 dB up to 0.15 of the input rate
- * (7.2 kHz at 48 kHz), and 73 dB down from 0.19 (9.1 kHz). Each row is
+ * (7.2 kHz at 48 kHz), and 73 dB down from 0.2 (9.5 kHz). Each row is
  * [b1, a1, a2] of a section with b0 = b2 = 1. The coefficients are those of
  * `scipy.signal.ellip(8, 0.03, 73, 7200, fs=48000, output='sos')`.
  */

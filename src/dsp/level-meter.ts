@@ -3,6 +3,7 @@ import type {
     TimeWeighting,
 } from '@tonefall/types/analyzer'
 import { HOP_SIZE, SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
+import { mean } from 'd3-array'
 
 import { getSmoothingFactor } from './time-weighting'
 import { SEGMENT_SIZE, WeightingFilter } from './weighting-filter'
@@ -12,6 +13,9 @@ export const SEGMENT_DURATION_SEC = SEGMENT_SIZE / SAMPLE_RATE_HZ
 
 const FAST_SMOOTHING_FACTOR = getSmoothingFactor('fast', SEGMENT_DURATION_SEC)
 const SLOW_SMOOTHING_FACTOR = getSmoothingFactor('slow', SEGMENT_DURATION_SEC)
+
+/** 5 ms, in which the filter's response to the abrupt start dies away. */
+const START_UP_SEGMENT_COUNT = 4
 
 /** One frequency weighting with its Fast and Slow averages, as mean squares of the input. */
 export class LevelMeter {
@@ -25,6 +29,7 @@ export class LevelMeter {
         fast: 0,
         slow: 0,
     }
+    private isStartingUp = true
 
     constructor(frequencyWeighting: FrequencyWeighting) {
         this.frequencyWeighting = frequencyWeighting
@@ -34,6 +39,13 @@ export class LevelMeter {
     measureHop(hop: Float32Array): void {
         const { meanSquares, fastMeanSquares, averages } = this
         this.filter.measureSegments(hop, meanSquares)
+        if (this.isStartingUp) {
+            this.isStartingUp = false
+            const settledMean = mean(
+                meanSquares.subarray(START_UP_SEGMENT_COUNT),
+            )!
+            meanSquares.fill(settledMean, 0, START_UP_SEGMENT_COUNT)
+        }
         for (let segment = 0; segment < SEGMENTS_PER_HOP; segment++) {
             const meanSquare = meanSquares[segment]
             averages.fast +=

@@ -31,6 +31,7 @@ export class MeasurementSession {
     private recentSamples: readonly SplSample[] = []
     private latestSampleEndMs = 0
     private latestPlaybackEndMs = -Infinity
+    private minSampleDbA = Infinity
     private hasOverload = false
 
     constructor(calibration: Calibration) {
@@ -95,8 +96,8 @@ export class MeasurementSession {
             endedAt: null,
             durationSec: elapsedSec,
             leqDbA,
-            // There is no minimum until the Fast average has settled.
-            minDbA: minDbA ?? Math.min(leqDbA, maxDbA),
+            // The lowest SPL sample stands in until the Fast average has settled.
+            minDbA: minDbA ?? Math.min(this.minSampleDbA, maxDbA),
             maxDbA,
             hasOverload: this.hasOverload,
             noiseSources: this.attribution.getNoiseSources(),
@@ -121,6 +122,7 @@ export class MeasurementSession {
         const startTimeMs = this.latestSampleEndMs - SPL_SAMPLE_DURATION_MS
         const t = new Date(startTimeMs).toISOString()
         const dbA = this.convertToLevelDb(interval.meanSquare)
+        this.minSampleDbA = Math.min(this.minSampleDbA, dbA)
         this.origin ??= { id: createUuid(), startedAt: t, preset }
         this.attribution.addSplSample({
             startTimeMs,
