@@ -1,18 +1,40 @@
+import { Decimator } from '@tonefall/dsp/decimator'
+import { OnsetDetector } from '@tonefall/dsp/guitar/onset-detector'
+import { StringEstimator } from '@tonefall/dsp/guitar/string-estimator'
+import { StrumSpectrum } from '@tonefall/dsp/guitar/strum-spectrum'
 import type { GuitarStringReading } from '@tonefall/types/pitch'
-import { DECIMATED_SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
+import {
+    DECIMATED_SAMPLE_RATE_HZ,
+    HOP_SIZE,
+} from '@tonefall/utils/audio-constants'
 import { GUITAR_STRINGS } from '@tonefall/utils/guitar-strings'
-import { getNoteFrequencyHz, STANDARD_A4_HZ } from '@tonefall/utils/notes'
-import FFT from 'fft.js'
+import {
+    getIntervalCents,
+    getNoteFrequencyHz,
+    STANDARD_A4_HZ,
+} from '@tonefall/utils/notes'
 
-const WINDOW_SIZE = 32768
-const MIN_PEAK_TO_MEDIAN_RATIO = 30
+const DECIMATION_FACTOR = 3
+const WINDOW_RATE_HZ = DECIMATED_SAMPLE_RATE_HZ / DECIMATION_FACTOR
+/** A first reading from 0.77 s of the strum, and the final one from 1.54 s. */
+const WINDOW_SIZES = [4096, 8192]
+/** The window starts this many hops after the last onset, when the remaining strings have been struck. */
+const ATTACK_HOP_COUNT = 2 /** The spectrum, E2 with A2, D3 with G3, B3 and E4 each take one hop. */
+const STEP_START_STRING_INDICES = [0, 2, 4, 5]
 
-/** Reports the strongest spectral peak near each open guitar string, once per window. */
+/** Reports the six open strings after each strum, and repeats that reading once per hop. */
 export class GuitarStringTracker {
     private readonly onReadings: (readings: GuitarStringReading[]) => void
-    private readonly samples = new Float32Array(WINDOW_SIZE)
-    private sampleCount = 0
+    private readonly onsetDetector = new OnsetDetector()
+    private readonly decimator = new Decimator(DECIMATION_FACTOR, HOP_SIZE)
+    private readonly strumSamples = new Float32Array(Math.max(...WINDOW_SIZES))
+    private strumSampleCount = 0
+    private hopsSinceOnset = 0
+    private pendingWindowSizes: number[] = []
+    private analysis: Iterator<void> | null = null
     private a4Hz = STANDARD_A4_HZ
+    private frequenciesHz: (number | null)[] = GUITAR_STRINGS.map(() => null)
+    private readings = this.createReadings()
 
     constructor(onReadings: (readings: GuitarStringReading[]) => void) {
         this.onReadings = onReadings
@@ -20,50 +42,84 @@ export class GuitarStringTracker {
 
     setA4Hz(a4Hz: number): void {
         this.a4Hz = a4Hz
+        this.readings = this.createReadings()
     }
 
+    /** `samples` is one hop at 16 kHz. */
     push(samples: Float32Array): void {
-        const accepted = samples.subarray(0, WINDOW_SIZE - this.sampleCount)
-        this.samples.set(accepted, this.sampleCount)
-        this.sampleCount += accepted.length
-        if (this.sampleCount === WINDOW_SIZE) {
-            this.onReadings(this.measureStrings())
-            this.reset()
+        if (this.onsetDetector.detectOnset(samples)) {
+            this.strumSampleCount = 0
+            this.hopsSinceOnset = 0
+            this.pendingWindowSizes = [...WINDOW_SIZES]
+        }
+        if (this.pendingWindowSizes.length > 0) {
+            this.recordStrum(this.decimator.decimate(samples))
+        }
+        if (this.analysis?.next().done) {
+            this.analysis = null
+        }
+        this.onReadings(this.readings)
+    }
+
+    /** Abandons the strum in progress and keeps the last reading. */
+    reset(): void {
+        this.onsetDetector.reset()
+        this.pendingWindowSizes = []
+        this.analysis = null
+    }
+
+    private recordStrum(samples: Float32Array): void {
+        if (this.hopsSinceOnset++ <= ATTACK_HOP_COUNT) {
+            return
+        }
+        const accepted = samples.subarray(
+            0,
+            this.strumSamples.length - this.strumSampleCount,
+        )
+        this.strumSamples.set(accepted, this.strumSampleCount)
+        this.strumSampleCount += accepted.length
+        if (this.strumSampleCount >= this.pendingWindowSizes[0]) {
+            this.analysis = this.analyzeStrum(
+                this.strumSamples.subarray(0, this.pendingWindowSizes.shift()),
+            )
         }
     }
 
-    reset(): void {
-        this.sampleCount = 0
+    /** Each `yield` ends the work of one hop. */
+    private *analyzeStrum(samples: Float32Array): Generator<void> {
+        const nominalsHz = GUITAR_STRINGS.map(({ midiNote }) =>
+            getNoteFrequencyHz(midiNote, this.a4Hz),
+        )
+        const estimator = new StringEstimator(
+            new StrumSpectrum(samples, WINDOW_RATE_HZ),
+            nominalsHz,
+        )
+        const frequenciesHz = []
+        for (const [stringIndex, nominalHz] of nominalsHz.entries()) {
+            if (STEP_START_STRING_INDICES.includes(stringIndex)) {
+                yield
+            }
+            frequenciesHz.push(estimator.estimateFrequencyHz(nominalHz))
+        }
+        // A sound without any string, such as a knock, is not a strum.
+        if (frequenciesHz.some(frequencyHz => frequencyHz !== null)) {
+            this.frequenciesHz = frequenciesHz
+            this.readings = this.createReadings()
+        }
     }
 
-    private measureStrings(): GuitarStringReading[] {
-        const fft = new FFT(WINDOW_SIZE)
-        const spectrum = fft.createComplexArray()
-        fft.realTransform(spectrum, this.samples)
-        return GUITAR_STRINGS.map(({ noteName, midiNote }) => {
-            const centerBin =
-                (getNoteFrequencyHz(midiNote, this.a4Hz) * WINDOW_SIZE) /
-                DECIMATED_SAMPLE_RATE_HZ
-            const peaks = []
-            for (
-                let bin = Math.round(centerBin * 0.95);
-                bin < centerBin * 1.05;
-                bin++
-            ) {
-                peaks.push({
-                    bin,
-                    power: spectrum[2 * bin] ** 2 + spectrum[2 * bin + 1] ** 2,
-                })
-            }
-            peaks.sort((a, b) => b.power - a.power)
-            const isHeard =
-                peaks[0].power >
-                MIN_PEAK_TO_MEDIAN_RATIO * peaks[peaks.length >> 1].power
+    private createReadings(): GuitarStringReading[] {
+        return GUITAR_STRINGS.map(({ noteName, midiNote }, index) => {
+            const frequencyHz = this.frequenciesHz[index]
             return {
                 noteName,
-                offsetCents: isHeard
-                    ? 1200 * Math.log2(peaks[0].bin / centerBin)
-                    : null,
+                offsetCents:
+                    frequencyHz === null
+                        ? null
+                        : getIntervalCents(
+                              frequencyHz,
+                              getNoteFrequencyHz(midiNote, this.a4Hz),
+                          ),
             }
         })
     }

@@ -1,3 +1,4 @@
+import { OctaveStabilizer } from '@tonefall/dsp/pitch/octave-stabilizer'
 import {
     PeriodRefiner,
     REFINEMENT_FRAME_SIZE,
@@ -17,6 +18,7 @@ export class PitchTracker {
     private readonly frame = new Float32Array(REFINEMENT_FRAME_SIZE)
     private readonly yinFrame = this.frame.subarray(-YIN_FRAME_SIZE)
     private readonly refiner = new PeriodRefiner()
+    private readonly stabilizer = new OctaveStabilizer()
 
     constructor(onReading: (reading: PitchReading | null) => void) {
         this.onReading = onReading
@@ -26,11 +28,14 @@ export class PitchTracker {
     push(samples: Float32Array): void {
         this.frame.set(this.frame.subarray(samples.length))
         this.frame.set(samples, this.frame.length - samples.length)
-        this.onReading(this.measurePitch())
+        this.onReading(
+            this.stabilizer.stabilizeReading(this.measurePitch(), samples),
+        )
     }
 
     reset(): void {
         this.frame.fill(0)
+        this.stabilizer.reset()
     }
 
     private measurePitch(): PitchReading | null {

@@ -51,6 +51,13 @@ export function getNoteFrequencyHz(
     return a4Hz * 2 ** ((midiNote - A4_MIDI_NOTE) / 12)
 }
 
+export function getIntervalCents(
+    frequencyHz: number,
+    referenceHz: number,
+): number {
+    return 1200 * Math.log2(frequencyHz / referenceHz)
+}
+
 /** Replaces the ASCII sharp of a note name or pitch class with the musical sign. */
 export function formatNoteName(noteName: string): string {
     return noteName.replace('#', '♯')

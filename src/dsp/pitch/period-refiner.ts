@@ -4,9 +4,14 @@ export const REFINEMENT_FRAME_SIZE = SEGMENT_SIZE + MAX_SHIFT
 
 /** Keeps the phase advance unambiguous: partial k tolerates a period error of 1 / (16·k). */
 const MAX_SHIFT_PERIOD_COUNT = 8
-const MAX_PARTIAL_COUNT = 8
+const MAX_PARTIAL_COUNT = 24
 /** Partials are added, lowest first, until they hold this share of the signal's power. */
-const MIN_POWER_SHARE = 0.3
+const SUFFICIENT_POWER_SHARE = 0.5
+/** Below this share the segments hold different sounds, as at an onset. */
+const MIN_POWER_SHARE = 0.25
+
+/** A partial below this share of the signal's power is absent. */
+const MIN_PARTIAL_SHARE = 0.001
 
 const HANN_WINDOW = new Float32Array(SEGMENT_SIZE).map(
     (_, index) => Math.sin((Math.PI * index) / SEGMENT_SIZE) ** 2,
@@ -33,6 +38,10 @@ function transformAt(
     }
 }
 
+function getGreatestCommonDivisor(a: number, b: number): number {
+    return b === 0 ? a : getGreatestCommonDivisor(b, a % b)
+}
+
 /** Writes the windowed samples from `startIndex` on into `segment`, and returns their energy. */
 function readSegment(
     frame: Float32Array,
@@ -53,6 +62,9 @@ function readSegment(
  * Refines a period from the phase advance of the lowest partials between two segments that lie a
  * whole number of periods apart. The upper partials of a stiff string are sharp, and they dominate
  * the position of YIN's dip.
+ *
+ * A short period falls between integer lags, so YIN may select a multiple of it. Only every second
+ * (or third, ...) partial is then present, and the period is divided accordingly.
  */
 export class PeriodRefiner {
     private readonly earlySegment = new Float32Array(SEGMENT_SIZE)
@@ -76,10 +88,14 @@ export class PeriodRefiner {
         let powerSum = 0
         let weightSum = 0
         let weightedErrorSum = 0
+        let periodMultiple = 0
         for (let partial = 1; partial <= partialCount; partial++) {
             const phaseStep = (2 * Math.PI * partial) / period
-            const early = transformAt(this.earlySegment, phaseStep)
             const late = transformAt(this.lateSegment, phaseStep)
+            if (late.magnitude ** 2 < MIN_PARTIAL_SHARE * totalPower) {
+                continue
+            }
+            const early = transformAt(this.earlySegment, phaseStep)
             const expectedAdvance = phaseStep * shift
             const excess = late.phase - early.phase - expectedAdvance
             const wrappedExcess = Math.atan2(Math.sin(excess), Math.cos(excess))
@@ -88,10 +104,16 @@ export class PeriodRefiner {
             powerSum += power
             weightSum += weight
             weightedErrorSum += (weight * wrappedExcess) / expectedAdvance
-            if (powerSum > MIN_POWER_SHARE * totalPower) {
-                return period / (1 + weightedErrorSum / weightSum)
+            periodMultiple = getGreatestCommonDivisor(partial, periodMultiple)
+            if (
+                periodMultiple === 1 &&
+                powerSum > SUFFICIENT_POWER_SHARE * totalPower
+            ) {
+                break
             }
         }
-        return period
+        return powerSum > MIN_POWER_SHARE * totalPower
+            ? period / (1 + weightedErrorSum / weightSum) / periodMultiple
+            : period
     }
 }

@@ -1,5 +1,7 @@
 // YIN: de Cheveigné and Kawahara, "YIN, a fundamental frequency estimator for speech and music" (2002).
 
+import { clamp } from '@tonefall/utils/clamp'
+
 const MIN_LAG = 2
 /** Just above the period of 40 Hz at 16 kHz. */
 const MAX_LAG = 404
@@ -15,14 +17,14 @@ const SCAN_INDICES = Array.from({ length: 40 }, (_, index) =>
 )
 /** A scanned dip below this normalized difference is measured over the whole window. */
 const SCAN_THRESHOLD = 0.4
-/** The scan ends at this multiple of the selected period. */
-const MAX_PERIOD_MULTIPLE = 5.5
+/** The scan ends at this multiple of the selected period, but not below `PRECISE_LAG`. */
+const MAX_PERIOD_MULTIPLE = 4.5
+/** From this lag on, the interpolation error is a negligible share of the period. */
+const PRECISE_LAG = 48
 
 /** A longer period is selected when its aperiodicity is below `RATIO · selected − MARGIN`. */
 const REPLACEMENT_RATIO = 0.6
 const REPLACEMENT_MARGIN = 0.008
-/** Share of the interpolated depth of a dip that is treated as interpolation error. */
-const INTERPOLATION_ERROR_SHARE = 0.35
 
 export interface PeriodEstimate {
     /** In samples. */
@@ -31,34 +33,20 @@ export interface PeriodEstimate {
     aperiodicity: number
 }
 
-interface Dip extends PeriodEstimate {
-    interpolationError: number
-}
-
-/**
- * Fits a cosine through the normalized differences at `lag − 1`, `lag` and `lag + 1`. A parabola
- * underestimates the depth of the dip when the period is only a few samples.
- */
+/** Fits a parabola through the normalized differences at `lag − 1`, `lag` and `lag + 1`. */
 function interpolateDip(
     lag: number,
     before: number,
     center: number,
     after: number,
-): Dip {
-    const correlation = 1 - center
-    const cosine = (2 - before - after) / (2 * correlation)
-    if (center > Math.min(before, after, 1) || !(Math.abs(cosine) < 1)) {
-        return { period: lag, aperiodicity: center, interpolationError: 0 }
+): PeriodEstimate {
+    if (center >= before || center > after) {
+        return { period: lag, aperiodicity: center }
     }
-    const phaseStep = Math.acos(cosine)
-    const phase = Math.atan(
-        (before - after) / (2 * correlation * Math.sin(phaseStep)),
-    )
-    const aperiodicity = Math.max(0, 1 - correlation / Math.cos(phase))
+    const offset = (before - after) / (2 * (before - 2 * center + after))
     return {
-        period: lag + phase / phaseStep,
-        aperiodicity,
-        interpolationError: INTERPOLATION_ERROR_SHARE * (center - aperiodicity),
+        period: lag + offset,
+        aperiodicity: Math.max(0, center - ((before - after) * offset) / 4),
     }
 }
 
@@ -76,7 +64,7 @@ function measureDip(
     frame: Float32Array,
     startLag: number,
     meanDifference: number,
-): Dip {
+): PeriodEstimate {
     const measure = (lag: number): number =>
         measureDifference(frame, lag) / meanDifference
     let lag = startLag
@@ -110,12 +98,20 @@ function scanDifference(frame: Float32Array, lag: number): number {
     return sum / indexCount
 }
 
+/** Measures a short `period` again at its largest multiple up to `PRECISE_LAG`. */
+function measureAtMultiple(frame: Float32Array, period: number): number {
+    const multiple = Math.floor(PRECISE_LAG / period)
+    return multiple > 1
+        ? measureDip(frame, Math.round(multiple * period), 1).period / multiple
+        : period
+}
+
 /**
  * Returns the shortest period that no longer one explains clearly better, or null without a dip.
  * YIN's absolute threshold would select half the period when the second partial dominates.
  */
 export function estimatePeriod(frame: Float32Array): PeriodEstimate | null {
-    let selected: Dip | null = null
+    let selected: PeriodEstimate | null = null
     let maxAperiodicity = SCAN_THRESHOLD
     let lastLag = MAX_LAG
     let before = scanDifference(frame, MIN_LAG - 1)
@@ -136,13 +132,20 @@ export function estimatePeriod(frame: Float32Array): PeriodEstimate | null {
         if (dip && dip.aperiodicity < maxAperiodicity) {
             selected = dip
             maxAperiodicity =
-                REPLACEMENT_RATIO *
-                    (dip.aperiodicity - dip.interpolationError) -
-                REPLACEMENT_MARGIN
-            lastLag = Math.min(MAX_LAG, MAX_PERIOD_MULTIPLE * dip.period)
+                REPLACEMENT_RATIO * dip.aperiodicity - REPLACEMENT_MARGIN
+            lastLag = clamp(
+                MAX_PERIOD_MULTIPLE * dip.period,
+                PRECISE_LAG,
+                MAX_LAG,
+            )
         }
         before = center
         center = after
     }
-    return selected
+    return (
+        selected && {
+            ...selected,
+            period: measureAtMultiple(frame, selected.period),
+        }
+    )
 }

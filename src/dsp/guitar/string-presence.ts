@@ -1,0 +1,74 @@
+import { getIntervalCents } from '@tonefall/utils/notes'
+import { median, sum } from 'd3-array'
+
+import type { PartialCandidate } from './partial-series'
+
+/** The lowest partials, whose collisions are resolved and that count as evidence of a string. */
+export const RESOLVED_PARTIAL_COUNT = 3
+/** Partials of two strings within this distance may be confused. */
+const COLLISION_CENTS = 12
+/** A string is at most 28 dB below the strongest peak. */
+const MIN_STRING_POWER_RATIO = 1.5e-3
+/** A weaker component beside a claimed one may be an artefact of resolving their peak. */
+const MIN_RELATIVE_POWER = 0.05
+/** With this many lower strings heard, the sound is taken for a strum of all strings. */
+const FULL_STRUM_STRING_COUNT = 3
+/** In a full strum, a series within 10 dB of the lower strings is more than their upper partials. */
+const MIN_FULL_STRUM_POWER_RATIO = 0.1
+
+/** Both lists have one entry per partial, the fundamental first. */
+export interface FittedString {
+    partialsHz: number[]
+    matches: PartialCandidate[][]
+}
+
+export function isColliding(aHz: number, bHz: number): boolean {
+    return Math.abs(getIntervalCents(aHz, bHz)) < COLLISION_CENTS
+}
+
+/** Includes the second partial, because phone microphones attenuate the lowest fundamentals. */
+function getStringPower({ matches }: FittedString): number {
+    return sum(matches.slice(0, 2).flat(), ({ power }) => power)
+}
+
+function countOwnPartials({ matches }: FittedString): number {
+    return matches
+        .slice(0, RESOLVED_PARTIAL_COUNT)
+        .filter(candidates =>
+            candidates.some(
+                ({ isClaimed, relativePower }) =>
+                    !isClaimed && relativePower > MIN_RELATIVE_POWER,
+            ),
+        ).length
+}
+
+/** Tells a sounding string from noise and from the partials of `lowerStrings`. */
+export function isStringHeard(
+    string: FittedString,
+    lowerStrings: FittedString[],
+    maxPeakPower: number,
+): boolean {
+    const power = getStringPower(string)
+    if (power < MIN_STRING_POWER_RATIO * maxPeakPower) {
+        return false
+    }
+
+    const ownPartialCount = countOwnPartials(string)
+    const hasCollision = lowerStrings.some(({ partialsHz }) =>
+        partialsHz.some(partialHz =>
+            isColliding(partialHz, string.partialsHz[0]),
+        ),
+    )
+    if (!hasCollision) {
+        return ownPartialCount > 0
+    }
+    if (lowerStrings.length < FULL_STRUM_STRING_COUNT) {
+        return ownPartialCount === RESOLVED_PARTIAL_COUNT
+    }
+    const typicalPower = median(lowerStrings, getStringPower) ?? 0
+    return (
+        ownPartialCount >= 2 ||
+        (string.matches[0].length > 0 &&
+            power > MIN_FULL_STRUM_POWER_RATIO * typicalPower)
+    )
+}

@@ -1,0 +1,114 @@
+import { least, median, range } from 'd3-array'
+import FFT from 'fft.js'
+
+import { fitDampedSinusoids } from './pole-fit'
+
+const MIN_FREQUENCY_HZ = 60
+export const MAX_FREQUENCY_HZ = 1500
+/** The noise floor is the median power of blocks of this many bins. */
+const NOISE_BLOCK_SIZE = 96
+/** A noise bin exceeds 30 times the median with a probability of 2⁻³⁰. */
+const MIN_PEAK_TO_NOISE_RATIO = 30
+/** Converts the median power of Hann-windowed noise to its mean power without a window. */
+const UNWINDOWED_NOISE_RATIO = 8 / 3 / Math.LN2
+const FIT_RADIUS_BINS = 6
+/** Half the width of the Hann window's main lobe. */
+const PEAK_RADIUS_BINS = 2.5
+
+export interface SpectralComponent {
+    frequencyHz: number
+    power: number
+}
+
+/** The power that `bin` of the interleaved DFT `values` would have under a Hann window. */
+function getWindowedPower(values: number[], bin: number): number {
+    const index = 2 * bin
+    const real = values[index] / 2 - (values[index - 2] + values[index + 2]) / 4
+    const imaginary =
+        values[index + 1] / 2 - (values[index - 1] + values[index + 3]) / 4
+    return real * real + imaginary * imaginary
+}
+
+/** The spectrum of one analysis window of a strum. */
+export class StrumSpectrum {
+    /** Local maxima above the noise floor, in ascending frequency. */
+    readonly peaks: SpectralComponent[] = []
+    private readonly values: number[]
+    private readonly binWidthHz: number
+    private readonly noisePowers: number[]
+
+    constructor(samples: Float32Array, sampleRateHz: number) {
+        const fft = new FFT(samples.length)
+        this.binWidthHz = sampleRateHz / samples.length
+        this.values = fft.createComplexArray()
+        fft.realTransform(this.values, samples)
+
+        const binCount = Math.round(MAX_FREQUENCY_HZ / this.binWidthHz)
+        const powers = range(binCount + NOISE_BLOCK_SIZE).map(bin =>
+            bin > 0 ? getWindowedPower(this.values, bin) : 0,
+        )
+        this.noisePowers = range(0, binCount, NOISE_BLOCK_SIZE).map(
+            bin => median(powers.slice(bin, bin + NOISE_BLOCK_SIZE)) ?? 0,
+        )
+        for (
+            let bin = Math.round(MIN_FREQUENCY_HZ / this.binWidthHz);
+            bin < binCount;
+            bin++
+        ) {
+            const power = powers[bin]
+            if (
+                power > powers[bin - 1] &&
+                power >= powers[bin + 1] &&
+                power > MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(bin)
+            ) {
+                const before = Math.log(powers[bin - 1] / power)
+                const after = Math.log(powers[bin + 1] / power)
+                const offset = (before - after) / (2 * (before + after))
+                this.peaks.push({
+                    frequencyHz: (bin + offset) * this.binWidthHz,
+                    power,
+                })
+            }
+        }
+    }
+
+    isWithinPeak(frequencyHz: number, peak: SpectralComponent): boolean {
+        return (
+            Math.abs(frequencyHz - peak.frequencyHz) <
+            PEAK_RADIUS_BINS * this.binWidthHz
+        )
+    }
+
+    /** Separates one of `peaks` into the sinusoids that overlap in it. */
+    resolvePeak(peak: SpectralComponent): SpectralComponent[] {
+        const peakBin = peak.frequencyHz / this.binWidthHz
+        const firstBin = Math.round(peakBin) - FIT_RADIUS_BINS
+        const lastBin = Math.round(peakBin) + FIT_RADIUS_BINS
+        const noisePower = this.getNoisePower(peakBin)
+        const components = fitDampedSinusoids(
+            this.values.slice(2 * firstBin, 2 * (lastBin + 1)),
+            UNWINDOWED_NOISE_RATIO * noisePower,
+        )
+            .filter(
+                ({ bin }) =>
+                    Math.abs(firstBin + bin - peakBin) < PEAK_RADIUS_BINS,
+            )
+            .map(({ bin, values }) => ({
+                frequencyHz: (firstBin + bin) * this.binWidthHz,
+                power: getWindowedPower(values, Math.round(bin)),
+            }))
+            .filter(
+                ({ frequencyHz, power }) =>
+                    power > MIN_PEAK_TO_NOISE_RATIO * noisePower &&
+                    peak ===
+                        least(this.peaks, other =>
+                            Math.abs(other.frequencyHz - frequencyHz),
+                        ),
+            )
+        return components.length > 0 ? components : [peak]
+    }
+
+    private getNoisePower(bin: number): number {
+        return this.noisePowers[Math.floor(bin / NOISE_BLOCK_SIZE)]
+    }
+}
