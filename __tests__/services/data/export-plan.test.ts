@@ -1,59 +1,27 @@
 import { getSessionPeriod } from '@tonefall/services/data/export-period'
-import { planExport } from '@tonefall/services/data/export-plan'
-import { SpectrumFrameStore } from '@tonefall/services/local/spectrum-frame-store'
-import { BIN_COUNT } from '@tonefall/utils/audio-constants'
 
+import { ALL_TIME, planTestExport } from '../../../test/export-harness'
 import { detectionFactory } from '../../../test/factories/detection-factory'
-import {
-    buildSplSamples,
-    sessionFactory,
-} from '../../../test/factories/session-factory'
-import { FakeFileStore } from '../../../test/fakes/fake-file-store'
+import { sessionFactory } from '../../../test/factories/session-factory'
 
 const NOON = '2026-01-15T12:00:00.000Z'
 const NOON_MS = Date.parse(NOON)
-const ALL_TIME = { startMs: 0, endMs: Infinity, sessionId: null }
 /** Bins 7 (82.03 Hz) to 341 (3,996.09 Hz), at 48,000 / 4,096 Hz per bin. */
 const SPEECH_BIN_COUNT = 335
 
 const formatTime = offsetSec =>
     new Date(NOON_MS + offsetSec * 1000).toISOString()
 
-async function plan(request, { sessions = [], detections = [], frames = [] }) {
-    const spectrumFrames = new SpectrumFrameStore(new FakeFileStore())
-    for (const { sessionId = 'session', offsetSec, levelDb = 40 } of frames) {
-        spectrumFrames.append(
-            sessionId,
-            NOON_MS / 1000 + offsetSec,
-            new Float64Array(BIN_COUNT).fill(10 ** (levelDb / 10)),
-        )
-    }
-    await spectrumFrames.flush()
-    const { source, truncatedAt } = await planExport(
-        {
-            sessions,
-            spectrumFrames,
-            readSplSamples: async sessionId =>
-                buildSplSamples(sessions.find(({ id }) => id === sessionId)),
-            findDetections: (startMs, endMs) =>
-                detections.filter(
-                    ({ startedAt }) =>
-                        Date.parse(startedAt) >= startMs &&
-                        Date.parse(startedAt) < endMs,
-                ),
-            getLabel: () => 'Dog',
-        },
-        { period: ALL_TIME, preset: 'speech', intervalSec: 1, ...request },
-    )
-    return {
-        source,
-        truncatedAt,
-        readAllRows: () => source.readRows(0, source.rowCount),
-    }
+const buildFrames = offsetsSec =>
+    offsetsSec.map(offsetSec => ({ time: formatTime(offsetSec) }))
+
+async function readRows(request, storedData) {
+    const { source } = await planTestExport(request, storedData)
+    return source.readRows(0, source.rowCount)
 }
 
 async function readTimes(request, storedData) {
-    const rows = await (await plan(request, storedData)).readAllRows()
+    const rows = await readRows(request, storedData)
     return [...new Set(rows.map(([time]) => time))]
 }
 
@@ -100,7 +68,7 @@ describe('SPL history', () => {
                 durationSec,
             })
 
-            const { source, truncatedAt } = await plan(
+            const { source, truncatedAt } = await planTestExport(
                 { kind: 'spl' },
                 { sessions: [session] },
             )
@@ -133,12 +101,10 @@ describe('detections', () => {
 
 describe('spectrum frames', () => {
     it('has one row per bin of the preset range', async () => {
-        const rows = await (
-            await plan(
-                { kind: 'spectrum' },
-                { frames: [{ offsetSec: 0, levelDb: -12.5 }] },
-            )
-        ).readAllRows()
+        const rows = await readRows(
+            { kind: 'spectrum' },
+            { frames: [{ time: formatTime(0), levelDb: -12.5 }] },
+        )
 
         expect(rows).toHaveLength(SPEECH_BIN_COUNT)
         expect(rows[0]).toEqual([NOON, 82.03, -12.5])
@@ -147,20 +113,21 @@ describe('spectrum frames', () => {
 
     it('averages the power of the stored frames of an interval, across a gap', async () => {
         const frames = [
-            { offsetSec: 1, levelDb: 60 },
-            { offsetSec: 8, levelDb: 40 },
+            { time: formatTime(1), levelDb: 60 },
+            { time: formatTime(8), levelDb: 40 },
         ]
 
-        const rows = await (
-            await plan({ kind: 'spectrum', intervalSec: 10 }, { frames })
-        ).readAllRows()
+        const rows = await readRows(
+            { kind: 'spectrum', intervalSec: 10 },
+            { frames },
+        )
 
         // 10·log10((10^6 + 10^4) / 2)
         expect(rows[0]).toEqual([NOON, 82.03, 57])
     })
 
     it('aligns intervals to the clock and omits those without frames', async () => {
-        const frames = [59, 60, 200].map(offsetSec => ({ offsetSec }))
+        const frames = buildFrames([59, 60, 200])
 
         expect(
             await readTimes({ kind: 'spectrum', intervalSec: 60 }, { frames }),
@@ -168,7 +135,7 @@ describe('spectrum frames', () => {
     })
 
     it('lists only the frames within a date range', async () => {
-        const frames = [0, 1, 2, 3].map(offsetSec => ({ offsetSec }))
+        const frames = buildFrames([0, 1, 2, 3])
         const period = {
             ...ALL_TIME,
             startMs: NOON_MS + 1000,
@@ -182,8 +149,8 @@ describe('spectrum frames', () => {
 
     it('lists only the frames of the chosen session', async () => {
         const frames = [
-            { offsetSec: 0, sessionId: 'a' },
-            { offsetSec: 1, sessionId: 'b' },
+            { time: formatTime(0), sessionId: 'a' },
+            { time: formatTime(1), sessionId: 'b' },
         ]
         const period = { ...ALL_TIME, sessionId: 'b' }
 
@@ -193,22 +160,20 @@ describe('spectrum frames', () => {
     })
 
     it('reads a batch that starts and ends within intervals', async () => {
-        const { source, readAllRows } = await plan(
+        const { source } = await planTestExport(
             { kind: 'spectrum' },
-            { frames: [0, 1, 2].map(offsetSec => ({ offsetSec })) },
+            { frames: buildFrames([0, 1, 2]) },
         )
 
         expect(await source.readRows(300, 700)).toEqual(
-            (await readAllRows()).slice(300, 700),
+            (await source.readRows(0, source.rowCount)).slice(300, 700),
         )
     })
 
     it('stops at 200,000 rows, in the 98th second of the full range', async () => {
-        const frames = Array.from({ length: 120 }, (_, offsetSec) => ({
-            offsetSec,
-        }))
+        const frames = buildFrames([...Array(120).keys()])
 
-        const { source, truncatedAt } = await plan(
+        const { source, truncatedAt } = await planTestExport(
             { kind: 'spectrum', preset: 'full' },
             { frames },
         )
