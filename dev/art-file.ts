@@ -1,7 +1,5 @@
 import { readFile } from 'node:fs/promises'
 
-import * as headlessSkia from '@shopify/react-native-skia/lib/commonjs/headless'
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb'
 import { createArtClip } from '@tonefall/dsp/art-clip'
 import {
     applyArtEffects,
@@ -16,13 +14,14 @@ import {
     PRESET_RANGES,
 } from '@tonefall/utils/frequency-presets'
 
+import { loadHeadlessSkia } from './headless-skia'
+
 /** The clip that the Art screen plays for an imported file with its default effects. */
 export async function loadArtClip(
     imageFilePath: string,
     preset: FrequencyPreset,
 ): Promise<AudioClip> {
-    await LoadSkiaWeb()
-    const skiaModule = { ...headlessSkia, ...headlessSkia.getSkiaExports() }
+    const skiaModule = await loadHeadlessSkia()
     const fileBytes = new Uint8Array(await readFile(imageFilePath))
     const grid = convertImageToGrid(decodeImageFile(skiaModule, fileBytes))
     if (isBlankGrid(grid)) {

@@ -10,10 +10,15 @@ import FFT from 'fft.js'
 
 /** Every partial completes whole cycles in one column, so its phase is continuous between columns. */
 const PARTIAL_SPACING_HZ = SAMPLE_RATE_HZ / HOP_SIZE
-/** The rms of the loudest column: −18 dBFS. */
-const MAX_COLUMN_RMS = 0.125
-/** −3 dBFS. */
-const MAX_PEAK_AMPLITUDE = 0.7
+/**
+ * The analysis bin between two partials reads cos(step / 2) of their level, so a
+ * small step fills an area evenly. A smaller one would raise the crest factor.
+ */
+const PHASE_STEP = Math.PI / 3
+/** The rms of the loudest column: −20 dBFS. */
+const MAX_COLUMN_RMS = 0.1
+/** −1.4 dBFS. */
+const MAX_PEAK_AMPLITUDE = 0.85
 
 interface Sinusoid {
     binIndex: number
@@ -23,13 +28,12 @@ interface Sinusoid {
 }
 
 /**
- * Returns one unit phasor per bin of `range`. Adjacent phasors differ by ±90°,
- * which keeps the analysis bin between them at a constant level. The signs
- * follow the Rudin–Shapiro sequence, whose flat transform spreads the energy
- * evenly over a column instead of forming a click.
+ * Returns one unit phasor per bin of `range`. The phase steps follow the signs
+ * of the Rudin–Shapiro sequence, so that the partials sum to noise, not a click.
  */
 function createPartials({ minHz, maxHz }: FrequencyRange): Sinusoid[] {
     const partials: Sinusoid[] = []
+    let phase = 0
     for (
         let binIndex = Math.ceil(minHz / PARTIAL_SPACING_HZ);
         binIndex * PARTIAL_SPACING_HZ < maxHz;
@@ -37,13 +41,12 @@ function createPartials({ minHz, maxHz }: FrequencyRange): Sinusoid[] {
     ) {
         const fraction =
             (binIndex * PARTIAL_SPACING_HZ - minHz) / (maxHz - minHz)
-        const phase = (binIndex * Math.PI) / 2
-        const sign = getRudinShapiroSign(binIndex)
+        phase += getRudinShapiroSign(binIndex) * PHASE_STEP
         partials.push({
             binIndex,
             row: ART_ROW_COUNT - 1 - Math.floor(fraction * ART_ROW_COUNT),
-            real: sign * Math.cos(phase),
-            imaginary: sign * Math.sin(phase),
+            real: Math.cos(phase),
+            imaginary: Math.sin(phase),
         })
     }
     return partials

@@ -34,7 +34,7 @@ interface AnalysisObserver {
 }
 
 /** Analyzes `capture`, and yields the progress between short steps. */
-export function* analyzeRoomCaptureInSteps(
+function* analyzeRoomCaptureInSteps(
     capture: Float32Array,
 ): Generator<number, RoomMeasurement | null> {
     const inverseSweep = createInverseSweep()
