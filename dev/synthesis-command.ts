@@ -12,8 +12,8 @@ import {
 import type { AudioClip } from '@tonefall/types/playback'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
 import { FREQUENCY_PRESETS } from '@tonefall/utils/frequency-presets'
-import { parseNumber } from '@tonefall/utils/parse-number'
 
+import { parseNumberOption } from './number-option'
 import { renderPlayback } from './render-playback'
 import { writeWavFile } from './wav-file'
 
@@ -128,31 +128,25 @@ function createFiniteToneClip(values: OptionValues): AudioClip {
     const durationRangeSec =
         waveform === 'sweep' ? SWEEP_DURATION_RANGE_SEC : DURATION_RANGE_SEC
     const durationSec =
-        parseNumberOption(values, 'duration-sec', durationRangeSec) ??
+        readNumberOption(values, 'duration-sec', durationRangeSec) ??
         DEFAULT_TONE.sweepSec
     const tone: Tone = {
         waveform,
         freqHz:
-            parseNumberOption(
-                values,
-                'frequency-hz',
-                TONE_FREQUENCY_RANGE_HZ,
-            ) ?? DEFAULT_TONE.freqHz,
+            readNumberOption(values, 'frequency-hz', TONE_FREQUENCY_RANGE_HZ) ??
+            DEFAULT_TONE.freqHz,
         sweepStartHz:
-            parseNumberOption(
+            readNumberOption(
                 values,
                 'sweep-start-hz',
                 TONE_FREQUENCY_RANGE_HZ,
             ) ?? DEFAULT_TONE.sweepStartHz,
         sweepEndHz:
-            parseNumberOption(
-                values,
-                'sweep-end-hz',
-                TONE_FREQUENCY_RANGE_HZ,
-            ) ?? DEFAULT_TONE.sweepEndHz,
+            readNumberOption(values, 'sweep-end-hz', TONE_FREQUENCY_RANGE_HZ) ??
+            DEFAULT_TONE.sweepEndHz,
         sweepSec: durationSec,
         volume:
-            parseNumberOption(values, 'volume-percent', VOLUME_RANGE_PERCENT) ??
+            readNumberOption(values, 'volume-percent', VOLUME_RANGE_PERCENT) ??
             DEFAULT_TONE.volume,
     }
     return {
@@ -176,20 +170,13 @@ function parseChoice<Choice extends string>(
 }
 
 /** Null when the option is absent. */
-function parseNumberOption(
+function readNumberOption(
     values: OptionValues,
     name: OptionName,
-    { min, max }: { min: number; max: number },
+    range: { min: number; max: number },
 ): number | null {
     const text = values[name]
-    if (typeof text !== 'string') {
-        return null
-    }
-    const value = parseNumber(text, ',')
-    if (!(value >= min && value <= max)) {
-        throw new RangeError(
-            `--${name} must be a number from ${min} to ${max}; received "${text}".`,
-        )
-    }
-    return value
+    return typeof text === 'string'
+        ? parseNumberOption(name, text, range)
+        : null
 }

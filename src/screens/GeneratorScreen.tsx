@@ -57,7 +57,7 @@ const GeneratorScreen: React.FC = () => {
         </>
     )
     const transport = (
-        <View style={[styles.transport, !isLandscape && styles.fill]}>
+        <View style={[styles.stack, !isLandscape && styles.fill]}>
             <PlaybackNotice state={playbackState} />
             {isPlaying ? (
                 <FilledButton
@@ -97,7 +97,7 @@ const GeneratorScreen: React.FC = () => {
         >
             {isLandscape ? (
                 <View style={styles.columns}>
-                    <View style={styles.fill}>
+                    <View style={[styles.fill, styles.stack]}>
                         <ScrollView contentContainerStyle={styles.column}>
                             {display}
                         </ScrollView>
@@ -129,7 +129,7 @@ const GeneratorScreen: React.FC = () => {
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },
-    transport: { gap: spacing.sm },
+    stack: { gap: spacing.sm },
     columns: {
         flex: 1,
         flexDirection: 'row',
@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.md,
     },
-    column: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.sm },
+    column: { flexGrow: 1, gap: spacing.md },
 })
 
 export default GeneratorScreen

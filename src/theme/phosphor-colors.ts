@@ -2,8 +2,8 @@
 export const phosphorColors = {
     bezel: '#121212',
     bezelEdge: '#ffffff14',
-    screenCenter: '#0d3016',
-    screenEdge: '#04120a',
+    screenCenter: '#0e3518',
+    screenEdge: '#06190c',
     glow: '#40dd50',
     beam: '#d9ffde',
     text: '#6bf07a',

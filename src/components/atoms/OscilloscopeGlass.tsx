@@ -35,7 +35,7 @@ const OscilloscopeGlass: React.FC<Size> = ({ width, height }) => {
                     <Stop
                         offset={1}
                         stopColor={phosphorColors.shadow}
-                        stopOpacity={0.6}
+                        stopOpacity={0.45}
                     />
                 </RadialGradient>
                 <LinearGradient
@@ -48,7 +48,7 @@ const OscilloscopeGlass: React.FC<Size> = ({ width, height }) => {
                     <Stop
                         offset={0}
                         stopColor={phosphorColors.reflection}
-                        stopOpacity={0.08}
+                        stopOpacity={0.045}
                     />
                     <Stop
                         offset={0.45}

@@ -52,13 +52,13 @@ const OscilloscopeGraticule: React.FC<Size> = ({ width, height }) => {
             <Path
                 d={gridLines.join('')}
                 stroke={phosphorColors.glow}
-                strokeOpacity={0.18}
+                strokeOpacity={0.26}
                 strokeWidth={0.75}
             />
             <Path
                 d={axes.join('')}
                 stroke={phosphorColors.glow}
-                strokeOpacity={0.36}
+                strokeOpacity={0.42}
                 strokeWidth={0.75}
             />
         </Svg>

@@ -1,3 +1,4 @@
+import LivePath, { EMPTY_PATH } from '@tonefall/components/atoms/LivePath'
 import {
     type OscilloscopeOptions,
     PATH_UNITS_PER_POINT,
@@ -6,13 +7,8 @@ import {
 import { phosphorColors } from '@tonefall/theme/phosphor-colors'
 import React from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, {
-    type SharedValue,
-    useAnimatedProps,
-} from 'react-native-reanimated'
-import Svg, { Path } from 'react-native-svg'
-
-const AnimatedPath = Animated.createAnimatedComponent(Path)
+import { type SharedValue, useDerivedValue } from 'react-native-reanimated'
+import Svg from 'react-native-svg'
 
 /** Back to front: two fading frames, then the glow and the core. Stacked strokes cost less than a blur filter. */
 const STROKES = [
@@ -23,8 +19,6 @@ const STROKES = [
     { frameIndex: 0, width: 3.8, opacity: 0.5, color: phosphorColors.glow },
     { frameIndex: 0, width: 1.5, opacity: 1, color: phosphorColors.beam },
 ]
-/** For a frame that has not been drawn. */
-const BLANK_PATH = 'M0 0'
 const IDLE_BRIGHTNESS = 0.45
 
 interface BeamStrokeProps {
@@ -38,18 +32,15 @@ const BeamStroke: React.FC<BeamStrokeProps> = ({
     stroke: { frameIndex, width, opacity, color },
     brightness,
 }) => {
-    const animatedProps = useAnimatedProps(() => ({
-        d: paths.get()[frameIndex] ?? BLANK_PATH,
-    }))
+    const path = useDerivedValue(() => paths.get()[frameIndex] ?? EMPTY_PATH)
 
     return (
-        <AnimatedPath
-            animatedProps={animatedProps}
-            fill="none"
+        <LivePath
+            path={path}
+
             stroke={color}
             strokeWidth={PATH_UNITS_PER_POINT * width}
             strokeOpacity={brightness * opacity}
-            strokeLinejoin="round"
         />
     )
 }

@@ -1,4 +1,5 @@
 import AppText from '@tonefall/components/atoms/AppText'
+import Icon from '@tonefall/components/atoms/Icon'
 import IconAction from '@tonefall/components/atoms/IconAction'
 import Touchable from '@tonefall/components/atoms/Touchable'
 import ValueSlider from '@tonefall/components/atoms/ValueSlider'
@@ -20,6 +21,7 @@ import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+const UNIT = 'Hz'
 const SLIDER_RANGE = { min: 0, max: 1 }
 const SLIDER_STEP = 0.001
 /** A third of an octave. */
@@ -46,7 +48,7 @@ const FrequencyControl: React.FC<FrequencyControlProps> = ({
     const isAtMin = frequencyHz <= TONE_FREQUENCY_RANGE_HZ.min
     const isAtMax = frequencyHz >= TONE_FREQUENCY_RANGE_HZ.max
     const label = t('generator.frequency.label')
-    const valueText = `${formatTrimmedNumber(frequencyHz)} Hz`
+    const valueText = `${formatTrimmedNumber(frequencyHz)} ${UNIT}`
     const fractionDigitCount =
         Number(frequencyHz.toFixed(1)) === frequencyHz ? 1 : 2
     const { noteName, offsetCents } = findNearestNote(frequencyHz, a4Hz)
@@ -71,9 +73,7 @@ const FrequencyControl: React.FC<FrequencyControlProps> = ({
                     onPress={() => setIsTyping(true)}
                     style={styles.readout}
                 >
-                    <View
-                        style={[styles.number, { borderColor: colors.track }]}
-                    >
+                    <View style={styles.number}>
                         <AppText
                             variant="display"
                             numberOfLines={1}
@@ -83,15 +83,29 @@ const FrequencyControl: React.FC<FrequencyControlProps> = ({
                         >
                             {formatNumber(frequencyHz, fractionDigitCount)}
                         </AppText>
+                        <AppText
+                            variant="caption"
+                            color="mutedText"
+                            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                        >
+                            {UNIT}
+                        </AppText>
                     </View>
-                    <AppText
-                        variant="caption"
-                        color="mutedText"
-                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                        style={styles.unit}
-                    >
-                        {`Hz\n${formatNoteName(noteName)}${centsText}`}
-                    </AppText>
+                    <View style={styles.note}>
+                        <AppText
+                            variant="caption"
+                            color="mutedText"
+                            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                            style={styles.noteText}
+                        >
+                            {formatNoteName(noteName) + centsText}
+                        </AppText>
+                        <Icon
+                            name="pencil-outline"
+                            size={14}
+                            color={colors.accent}
+                        />
+                    </View>
                 </Touchable>
                 <IconAction
                     icon="plus-circle-outline"
@@ -136,7 +150,7 @@ const FrequencyControl: React.FC<FrequencyControlProps> = ({
             {isTyping && (
                 <NumberDialog
                     label={label}
-                    unit="Hz"
+                    unit={UNIT}
                     range={TONE_FREQUENCY_RANGE_HZ}
                     initialValue={frequencyHz}
                     onSubmit={setFrequency}
@@ -153,17 +167,16 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         marginHorizontal: -spacing.sm,
     },
-    readout: {
-        flex: 1,
-        minHeight: MIN_TOUCH_TARGET,
+    readout: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center' },
+    number: {
+        maxWidth: '100%',
         flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: spacing.sm,
+        alignItems: 'baseline',
+        gap: spacing.xs,
     },
-    number: { flexShrink: 1, borderBottomWidth: 1 },
-    numberText: { fontSize: 32, lineHeight: 40 },
-    unit: { minWidth: 48, fontVariant: ['tabular-nums'] },
+    numberText: { flexShrink: 1, fontSize: 30, lineHeight: 36 },
+    note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+    noteText: { fontVariant: ['tabular-nums'] },
     slider: { flex: 1 },
 })
 

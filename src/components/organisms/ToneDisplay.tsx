@@ -49,8 +49,8 @@ const ToneDisplay: React.FC<ToneDisplayProps> = props => {
 const styles = StyleSheet.create({
     display: { flexGrow: 1, gap: spacing.sm },
     oscilloscope: { flexGrow: 1, minHeight: 160 },
-    compactOscilloscope: { flexGrow: 1, minHeight: 104 },
-    waterfall: { flexGrow: 1, minHeight: 144, borderRadius: radii.card },
+    compactOscilloscope: { flexGrow: 1, minHeight: 100 },
+    waterfall: { flexGrow: 1, minHeight: 132, borderRadius: radii.card },
 })
 
 export default ToneDisplay

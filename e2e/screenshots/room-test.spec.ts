@@ -1,0 +1,72 @@
+import { analyzeRoomCapture } from '@tonefall/engine/room-analysis'
+
+import { roomTestFactory } from '../../test/factories/room-test-factory'
+import { createSine, createWhiteNoise } from '../../test/signals/basic-signals'
+import {
+    createRoomImpulseResponse,
+    simulateRoomCapture,
+} from '../../test/signals/simulated-room'
+import { test } from '../preview'
+import { openRoomTest, startRoomTest } from '../room-test-steps'
+
+async function measureSimulatedRoom(
+    seed: number,
+    reverberationTimeSec: number,
+) {
+    const impulseResponse = createRoomImpulseResponse({
+        seed,
+        reverberationTimeSec,
+    })
+    return roomTestFactory.build(
+        await analyzeRoomCapture(
+            simulateRoomCapture(impulseResponse, { noiseRms: 1e-4 }),
+        ),
+    )
+}
+
+test('room test run', async ({ preview }) => {
+    await preview.open({ source: 'silence' })
+    await openRoomTest(preview)
+    await preview.saveScreenshot('room-test-instructions')
+
+    await preview.pressButton('Start test')
+    await preview.saveScreenshot('room-test-warning')
+    await preview.playSamples(
+        createWhiteNoise(1, { durationSec: 10, rms: 0.001 }),
+    )
+    await preview.pressButton('Play now')
+    await preview.page.waitForTimeout(5000)
+    await preview.saveScreenshot('room-test-measuring')
+    await preview.getControl('button', 'Measure again').waitFor()
+    await preview.saveScreenshot('room-test-first-result')
+
+    await preview.playSamples(createSine(1000, { durationSec: 1, rms: 0.71 }))
+    await startRoomTest(preview)
+    await preview.getControl('button', 'Try again').waitFor()
+    await preview.saveScreenshot('room-test-clipping')
+
+    await preview.control('setPermission', 'blocked')
+    await startRoomTest(preview)
+    await preview.saveScreenshot('room-test-denied')
+})
+
+for (const themeMode of ['dark', 'light']) {
+    test(`room test comparison, ${themeMode}`, async ({ preview }) => {
+        const roomTests = [
+            await measureSimulatedRoom(1, 0.8),
+            await measureSimulatedRoom(2, 0.45),
+        ]
+        await preview.open({
+            source: 'silence',
+            storedData: { roomTests, settings: { themeMode } },
+        })
+        await openRoomTest(preview)
+        await preview.saveScreenshot(`room-test-comparison-${themeMode}`)
+
+        await preview.setDevice(themeMode === 'dark' ? 'small' : 'tablet')
+        await preview
+            .getControl('img', /^Reverberation time/)
+            .scrollIntoViewIfNeeded()
+        await preview.saveScreenshot(`room-test-reverberation-${themeMode}`)
+    })
+}
