@@ -1,0 +1,33 @@
+import type { FileLocation } from '@tonefall/types/file-store'
+import type { ScreenshotCapturer } from '@tonefall/types/services'
+import dayjs from 'dayjs'
+import type * as ViewShot from 'react-native-view-shot'
+
+import type { NativeFileStore } from './file-store'
+
+/**
+ * Writes through `fileStore`, because on Android the library's own temporary
+ * file may be in the external cache, which the share provider does not expose.
+ */
+export function createScreenshotCapturer(
+    captureRef: typeof ViewShot.captureRef,
+    fileStore: NativeFileStore,
+): ScreenshotCapturer {
+    return {
+        async captureView(view) {
+            const base64 = await captureRef(view, {
+                format: 'png',
+                result: 'base64',
+                // An opaque Skia canvas is a SurfaceView.
+                handleGLSurfaceViewOnAndroid: true,
+            })
+            const location: FileLocation = {
+                directory: 'cache',
+                fileName: `tonefall-${dayjs().format('YYYY-MM-DD-HHmmss')}.png`,
+            }
+            await fileStore.deleteFile(location)
+            await fileStore.appendBase64(location, base64)
+            return fileStore.getUri(location)
+        },
+    }
+}
