@@ -1,20 +1,18 @@
+import ColormapGradient from '@tonefall/components/atoms/ColormapGradient'
 import PlotLabel from '@tonefall/components/atoms/PlotLabel'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useSetting } from '@tonefall/hooks/useSetting'
-import { getColormapColor } from '@tonefall/utils/colormaps'
-import { ticks } from 'd3-array'
 import React, { useCallback, useId } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
+import Svg, { Rect } from 'react-native-svg'
 
 const WIDTH = 124
 const HEIGHT = 26
 const BAR_HEIGHT = 8
 const LABEL_Y = 19
-const STOP_FRACTIONS = ticks(0, 1, 20)
 
 interface ColorKeyProps {
     isVisible: boolean
@@ -42,17 +40,14 @@ const ColorKey: React.FC<ColorKeyProps> = ({ isVisible }) => {
             aria-label={t('plots.colorKey', { min, max })}
         >
             <Svg width={WIDTH} height={HEIGHT}>
-                <Defs>
-                    <LinearGradient id={gradientId}>
-                        {STOP_FRACTIONS.map(fraction => (
-                            <Stop
-                                key={fraction}
-                                offset={fraction}
-                                stopColor={getColormapColor(colormap, fraction)}
-                            />
-                        ))}
-                    </LinearGradient>
-                </Defs>
+                <ColormapGradient
+                    id={gradientId}
+                    colormap={colormap}
+                    x1={0}
+                    y1={0}
+                    x2={WIDTH}
+                    y2={0}
+                />
                 <Rect
                     width={WIDTH}
                     height={BAR_HEIGHT}

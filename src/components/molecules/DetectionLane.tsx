@@ -1,7 +1,7 @@
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import type { WaterfallViewport } from '@tonefall/hooks/useWaterfallPicture'
-import { selectVisibleMarks } from '@tonefall/utils/detection-marks'
+import { splitOverlappingMarks } from '@tonefall/utils/detection-marks'
 import React, { useCallback } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
@@ -27,19 +27,21 @@ const DetectionLane: React.FC<DetectionLaneProps> = ({
     const readMarks = useCallback(() => {
         const endFrameIndex =
             spectrogramEngine.history.getNewestIndex() - rewindFrameCount
-        return selectVisibleMarks(
-            spectrogramEngine.getDetectionMarks(),
-            endFrameIndex - visibleFrameCount,
-            endFrameIndex,
-        )
+        return spectrogramEngine
+            .getDetectionMarks()
+            .filter(
+                mark =>
+                    mark.endFrameIndex >= endFrameIndex - visibleFrameCount &&
+                    mark.startFrameIndex <= endFrameIndex,
+            )
     }, [rewindFrameCount, spectrogramEngine, visibleFrameCount])
     const marks = usePlotReading(readMarks, isVisible)
 
     return (
         <View style={[styles.lane, { width: size.width }]}>
-            {marks.map(mark => (
+            {splitOverlappingMarks(marks).map(mark => (
                 <DetectionMarkLabel
-                    key={mark.id}
+                    key={`${mark.id} ${mark.startFrameIndex}`}
                     mark={mark}
                     scrollFrameIndex={scrollFrameIndex}
                     laneWidth={size.width}

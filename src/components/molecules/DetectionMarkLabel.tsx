@@ -2,6 +2,7 @@ import AppText from '@tonefall/components/atoms/AppText'
 import Icon from '@tonefall/components/atoms/Icon'
 import { useCategoryName } from '@tonefall/hooks/useCategoryName'
 import { useTheme } from '@tonefall/hooks/useTheme'
+import { applyOpacity } from '@tonefall/theme/colors'
 import { spacing } from '@tonefall/theme/metrics'
 import type { DetectionMark } from '@tonefall/types/plots'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
@@ -14,7 +15,8 @@ import Animated, {
 
 export const DETECTION_MARK_HEIGHT = 18
 
-const MARK_COLOR = '#1c3345'
+const MIN_WIDTH_FOR_ICON = 16
+const MIN_WIDTH_FOR_NAME = 44
 
 interface DetectionMarkLabelProps {
     mark: DetectionMark
@@ -59,26 +61,36 @@ const DetectionMarkLabel: React.FC<DetectionMarkLabelProps> = ({
 
     return (
         <Animated.View
+            accessible
+            aria-label={getCategoryName(categoryId)}
             style={[
                 styles.mark,
-                { width, borderColor: colors.plotBackground },
+                {
+                    width,
+                    borderColor: colors.plotBackground,
+                    backgroundColor: applyOpacity(colors.secondaryAccent, 0.22),
+                },
                 markStyle,
             ]}
         >
             <Animated.View style={[styles.content, contentStyle]}>
-                <Icon
-                    name={getCategoryIcon(categoryId)}
-                    size={12}
-                    color={colors.secondaryAccent}
-                />
-                <AppText
-                    variant="footnote"
-                    numberOfLines={1}
-                    allowFontScaling={false}
-                    style={styles.name}
-                >
-                    {getCategoryName(categoryId)}
-                </AppText>
+                {width >= MIN_WIDTH_FOR_ICON && (
+                    <Icon
+                        name={getCategoryIcon(categoryId)}
+                        size={12}
+                        color={colors.secondaryAccent}
+                    />
+                )}
+                {width >= MIN_WIDTH_FOR_NAME && (
+                    <AppText
+                        variant="footnote"
+                        numberOfLines={1}
+                        allowFontScaling={false}
+                        style={styles.name}
+                    >
+                        {getCategoryName(categoryId)}
+                    </AppText>
+                )}
             </Animated.View>
         </Animated.View>
     )
@@ -93,7 +105,6 @@ const styles = StyleSheet.create({
         borderRadius: spacing.xs,
         borderLeftWidth: 1,
         borderRightWidth: 1,
-        backgroundColor: MARK_COLOR,
     },
     content: {
         flexDirection: 'row',

@@ -34,8 +34,8 @@ interface FrequencyGestureAreaProps {
     zoom: FrequencyZoom
     /** The spoken summary of the plot. */
     summary: string
-    /** `position` is relative to `area`, as is the result. */
-    renderCursor: (position: PlotPoint) => ReactNode
+    /** Drawn over `area`. `cursorPosition` is relative to `area`, and null without a cursor. */
+    children: (cursorPosition: PlotPoint | null) => ReactNode
 }
 
 /**
@@ -48,7 +48,7 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
     direction,
     zoom,
     summary,
-    renderCursor,
+    children,
 }) => {
     const { t } = useTranslation()
     const { width, height } = getAreaSize(area)
@@ -147,14 +147,14 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
                     style={getAreaStyle(area)}
                 />
             </GestureDetector>
-            {cursorFractions && (
-                <View pointerEvents="none" style={getAreaStyle(area)}>
-                    {renderCursor({
+            <View pointerEvents="none" style={getAreaStyle(area)}>
+                {children(
+                    cursorFractions && {
                         x: cursorFractions.x * width,
                         y: cursorFractions.y * height,
-                    })}
-                </View>
-            )}
+                    },
+                )}
+            </View>
         </>
     )
 }

@@ -19,7 +19,10 @@ const RING_SIZE = 14
 const DIGITAL_SILENCE_LEVEL_DB = -100
 
 interface PlotCursorProps {
+    /** Of the finger. */
     position: PlotPoint
+    /** Set when the crosshair follows a trace instead of the finger. */
+    crosshairY?: number
     size: PlotSize
     frequencyHz: number
     /** Null where there is no frame. */
@@ -30,6 +33,7 @@ interface PlotCursorProps {
 /** A crosshair with the frequency, note and level at its center. */
 const PlotCursor: React.FC<PlotCursorProps> = ({
     position: { x, y },
+    crosshairY = y,
     size,
     frequencyHz,
     levelDb,
@@ -41,6 +45,16 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
     const [a4Hz] = useSetting('a4Hz')
     const { noteName, offsetCents } = findNearestNote(frequencyHz, a4Hz)
     const isMeasured = levelDb !== null && levelDb > DIGITAL_SILENCE_LEVEL_DB
+    const frequencyText = t('plots.frequency', {
+        frequency: formatNumber(frequencyHz, frequencyHz < 1000 ? 1 : 0),
+    })
+    const levelText = t('plots.level', {
+        level: formatNumber(isMeasured ? levelDb : null, 1),
+    })
+    const noteText = t('plots.note', {
+        note: formatNoteName(noteName),
+        cents: formatSignedNumber(offsetCents),
+    })
 
     const topAboveFinger = y - FINGER_CLEARANCE - READOUT_SIZE.height
     const readoutPosition = {
@@ -69,17 +83,20 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
             <View
                 style={[
                     styles.horizontalLine,
-                    { top: y, backgroundColor: colors.text },
+                    { top: crosshairY, backgroundColor: colors.text },
                 ]}
             />
             <View
                 style={[
                     styles.ring,
-                    { left: x, top: y, borderColor: colors.text },
+                    { left: x, top: crosshairY, borderColor: colors.text },
                 ]}
             />
             <View
                 accessible
+                aria-label={[frequencyText, levelText, noteText, timeText]
+                    .filter(Boolean)
+                    .join(', ')}
                 style={[
                     styles.readout,
                     readoutPosition,
@@ -91,21 +108,14 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
             >
                 <View style={styles.row}>
                     <AppText variant="control" allowFontScaling={false}>
-                        {t('plots.frequency', {
-                            frequency: formatNumber(
-                                frequencyHz,
-                                frequencyHz < 1000 ? 1 : 0,
-                            ),
-                        })}
+                        {frequencyText}
                     </AppText>
                     <AppText
                         variant="control"
                         color="accent"
                         allowFontScaling={false}
                     >
-                        {t('plots.level', {
-                            level: formatNumber(isMeasured ? levelDb : null, 1),
-                        })}
+                        {levelText}
                     </AppText>
                 </View>
                 <View style={styles.row}>
@@ -114,10 +124,7 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
                         color="secondaryAccent"
                         allowFontScaling={false}
                     >
-                        {t('plots.note', {
-                            note: formatNoteName(noteName),
-                            cents: formatSignedNumber(offsetCents),
-                        })}
+                        {noteText}
                     </AppText>
                     <AppText
                         variant="control"

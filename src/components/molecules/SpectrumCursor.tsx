@@ -1,14 +1,19 @@
 import { readCursorLevel } from '@tonefall/dsp/plots/cursor-reading'
 import type { AveragedSpectrum } from '@tonefall/engine/plots/averaged-spectrum'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
-import type { FrequencyAxis, LevelRange, PlotSize } from '@tonefall/types/plots'
+import type {
+    FrequencyAxis,
+    LevelRange,
+    PlotPoint,
+    PlotSize,
+} from '@tonefall/types/plots'
 import { getLevelFraction } from '@tonefall/utils/level-axis'
 import React, { useCallback } from 'react'
 
 import PlotCursor from './PlotCursor'
 
 interface SpectrumCursorProps {
-    x: number
+    position: PlotPoint
     spectrum: AveragedSpectrum
     axis: FrequencyAxis
     levelAxis: LevelRange
@@ -18,13 +23,14 @@ interface SpectrumCursorProps {
 
 /** A cursor that follows the measured level at its frequency. */
 const SpectrumCursor: React.FC<SpectrumCursorProps> = ({
-    x,
+    position,
     spectrum,
     axis,
     levelAxis,
     size,
     isVisible,
 }) => {
+    const { x } = position
     const { width, height } = size
     const readLevel = useCallback(
         () => readCursorLevel(spectrum.measuredPowers, axis, x / width, width),
@@ -33,7 +39,14 @@ const SpectrumCursor: React.FC<SpectrumCursorProps> = ({
     const reading = usePlotReading(readLevel, isVisible)
     const y = height * (1 - getLevelFraction(levelAxis, reading.levelDb))
 
-    return <PlotCursor {...reading} position={{ x, y }} size={size} />
+    return (
+        <PlotCursor
+            {...reading}
+            position={position}
+            crosshairY={y}
+            size={size}
+        />
+    )
 }
 
 export default SpectrumCursor

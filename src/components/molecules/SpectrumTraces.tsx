@@ -27,6 +27,7 @@ interface SpectrumTracesProps {
     levelAxis: LevelRange
     width: number
     height: number
+    hasPeakMarker: boolean
     isVisible: boolean
 }
 
@@ -37,6 +38,7 @@ const SpectrumTraces: React.FC<SpectrumTracesProps> = ({
     levelAxis,
     width,
     height,
+    hasPeakMarker,
     isVisible,
 }) => {
     const { colors } = useTheme()
@@ -125,7 +127,7 @@ const SpectrumTraces: React.FC<SpectrumTracesProps> = ({
                     fill={`url(#${gradientId})`}
                 />
             </Svg>
-            {peak && (
+            {hasPeakMarker && peak && (
                 <PeakMarker
                     peak={peak}
                     position={peakPosition}

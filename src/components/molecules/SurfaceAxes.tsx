@@ -16,7 +16,7 @@ import type {
     PlotSize,
 } from '@tonefall/types/plots'
 import { HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
-import { selectFittingTicks } from '@tonefall/utils/axis-ticks'
+import { type AxisTick, selectFittingTicks } from '@tonefall/utils/axis-ticks'
 import { range } from 'd3-array'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
@@ -53,9 +53,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
         projection.projectPoint(x, y, 0)
     const projectBack = (x: number, y: number): PlotPoint =>
         projection.projectPoint(x, y, SURFACE_FRAME_COUNT)
-    const selectLabelledTicks = (
-        ticks: { position: number; label: string }[],
-    ): typeof ticks =>
+    const selectLabelledTicks = (ticks: AxisTick[]): AxisTick[] =>
         selectFittingTicks(
             ticks,
             { start: 0, end: size.height },
@@ -70,14 +68,14 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
     )
     const timeTicks = AGES_SEC.map(ageSec => {
         const ageFrames = ageSec / HOP_DURATION_SEC
-        const { x, y } = projection.projectPoint(1, 0, ageFrames)
+        const { y } = projection.projectPoint(1, 0, ageFrames)
         const label =
             ageSec === 0
                 ? t('common.now')
                 : t('common.duration.seconds', {
                       seconds: formatNumber(-ageSec),
                   })
-        return { ageFrames, x, position: y, label }
+        return { ageFrames, position: y, label }
     })
 
     const gridLines = [
@@ -100,11 +98,11 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
                 projectBack(1, fraction),
             )
         }),
-        ...timeTicks.map(({ ageFrames }) =>
+        ...timeTicks.map(({ ageFrames, position }) =>
             createPolyline(
                 projection.projectPoint(0, 1, ageFrames),
                 projection.projectPoint(0, 0, ageFrames),
-                projection.projectPoint(1, 0, ageFrames),
+                { x: area.right, y: position },
             ),
         ),
     ]
@@ -128,7 +126,6 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
             projectBack(1, 0),
         ),
     ]
-    const labelledTimeTicks = selectLabelledTicks(timeTicks)
     const levelLabelX = area.left - LABEL_MARGIN
 
     return (
@@ -168,18 +165,16 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
                     {label}
                 </PlotLabel>
             ))}
-            {timeTicks
-                .filter(tick => labelledTimeTicks.includes(tick))
-                .map(({ x, position, label }) => (
-                    <PlotLabel
-                        key={label}
-                        x={x + LABEL_MARGIN}
-                        y={position - LABEL_MARGIN}
-                        textAnchor="start"
-                    >
-                        {label}
-                    </PlotLabel>
-                ))}
+            {selectLabelledTicks(timeTicks).map(({ position, label }) => (
+                <PlotLabel
+                    key={label}
+                    x={area.right + LABEL_MARGIN}
+                    y={position}
+                    textAnchor="start"
+                >
+                    {label}
+                </PlotLabel>
+            ))}
         </Svg>
     )
 }

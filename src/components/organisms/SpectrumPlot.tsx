@@ -11,17 +11,13 @@ import type { FrequencyZoom } from '@tonefall/hooks/useFrequencyZoom'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { usePlotTicks } from '@tonefall/hooks/usePlotTicks'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
+import { useTheme } from '@tonefall/hooks/useTheme'
 import type { LevelRange, PlotSize } from '@tonefall/types/plots'
 import { fitLevelAxis } from '@tonefall/utils/level-axis'
-import {
-    getAreaSize,
-    getAreaStyle,
-    VERTICAL_AXIS_WIDTH,
-} from '@tonefall/utils/plot-area'
+import { getAreaSize, VERTICAL_AXIS_WIDTH } from '@tonefall/utils/plot-area'
 import React, { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import Svg from 'react-native-svg'
+import Svg, { Path } from 'react-native-svg'
 
 /** Room above the highest peak for its label and the detection chips. */
 const HEADROOM_DB = 15
@@ -41,6 +37,7 @@ const SpectrumPlot: React.FC<SpectrumPlotProps> = ({
     isVisible,
 }) => {
     const { t } = useTranslation()
+    const { colors } = useTheme()
     const { formatFrequencyRange } = useFormatters()
     const { createFrequencyTicks, createLevelTicks } = usePlotTicks()
     const { spectrogramEngine } = useRuntime()
@@ -68,11 +65,20 @@ const SpectrumPlot: React.FC<SpectrumPlotProps> = ({
         [spectrogramEngine, spectrum],
     )
     const levelAxis = usePlotReading(readLevelAxis, isVisible)
+    const frequencyTicks = createFrequencyTicks(axis, area.left, area.right)
+    const minorGridLines = frequencyTicks
+        .filter(({ label }) => label === '')
+        .map(({ position }) => `M${position} ${area.top}V${area.bottom}`)
     const traceProps = { spectrum, axis, levelAxis, isVisible }
 
     return (
         <>
             <Svg aria-hidden {...size}>
+                <Path
+                    d={minorGridLines.join('')}
+                    stroke={colors.text}
+                    strokeOpacity={0.05}
+                />
                 <VerticalAxis
                     area={area}
                     ticks={createLevelTicks(levelAxis, area.bottom, area.top)}
@@ -81,14 +87,12 @@ const SpectrumPlot: React.FC<SpectrumPlotProps> = ({
                 <HorizontalAxis
                     hasGrid
                     area={area}
-                    ticks={createFrequencyTicks(axis, area.left, area.right)}
+                    ticks={frequencyTicks.filter(({ label }) => label !== '')}
                     width={size.width}
                     unit={t('plots.units.hertz')}
                 />
             </Svg>
-            <View pointerEvents="none" style={getAreaStyle(area)}>
-                <SpectrumTraces {...traceProps} {...plotSize} />
-            </View>
+
             <FrequencyGestureArea
                 area={area}
                 direction="right"
@@ -96,10 +100,24 @@ const SpectrumPlot: React.FC<SpectrumPlotProps> = ({
                 summary={t('plots.spectrum.summary', {
                     range: formatFrequencyRange(axis),
                 })}
-                renderCursor={({ x }) => (
-                    <SpectrumCursor {...traceProps} x={x} size={plotSize} />
+            >
+                {cursorPosition => (
+                    <>
+                        <SpectrumTraces
+                            {...traceProps}
+                            {...plotSize}
+                            hasPeakMarker={!cursorPosition}
+                        />
+                        {cursorPosition && (
+                            <SpectrumCursor
+                                {...traceProps}
+                                position={cursorPosition}
+                                size={plotSize}
+                            />
+                        )}
+                    </>
                 )}
-            />
+            </FrequencyGestureArea>
         </>
     )
 }

@@ -25,7 +25,7 @@ import { useTranslation } from 'react-i18next'
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 
-const DEFAULT_TILT_DEG = 42
+const DEFAULT_TILT_DEG = 45
 const TILT_DEG_PER_POINT = 0.25
 const TILT_STEP_DEG = 10
 const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]

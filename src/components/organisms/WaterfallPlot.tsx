@@ -123,14 +123,17 @@ const WaterfallPlot: React.FC<WaterfallPlotProps> = ({
                         direction="up"
                         zoom={zoom}
                         summary={summary}
-                        renderCursor={position => (
-                            <WaterfallCursor
-                                position={position}
-                                viewport={viewport}
-                                isVisible={isVisible}
-                            />
-                        )}
-                    />
+                    >
+                        {position =>
+                            position && (
+                                <WaterfallCursor
+                                    position={position}
+                                    viewport={viewport}
+                                    isVisible={isVisible}
+                                />
+                            )
+                        }
+                    </FrequencyGestureArea>
                 </>
             ) : (
                 <View

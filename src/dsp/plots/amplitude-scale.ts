@@ -1,5 +1,6 @@
 /** 1 mPa is 34 dB; a smaller limit would only magnify the microphone's own noise. */
 const MIN_LIMIT_PA = 0.001
+const LIMIT_MANTISSAS = [1, 2, 3, 4, 6, 8]
 const HEADROOM = 1.05
 /** 1 s. */
 const HOLD_FRAME_COUNT = 24
@@ -29,10 +30,10 @@ export class AmplitudeScale {
     }
 }
 
-/** Returns 1, 2 or 5 times a power of ten. */
 function roundUpLimit(value: number): number {
     const decade = 10 ** Math.floor(Math.log10(value))
     return (
-        decade * ([1, 2, 5].find(mantissa => mantissa * decade >= value) ?? 10)
+        decade *
+        (LIMIT_MANTISSAS.find(mantissa => mantissa * decade >= value) ?? 10)
     )
 }

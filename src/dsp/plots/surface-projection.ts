@@ -7,10 +7,12 @@ export const TILT_RANGE_DEG = { min: 10, max: 80 }
 
 /** Size of the oldest slice relative to the newest. */
 const BACK_SCALE = 0.62
-/** Left of the center, which leaves room for the time labels on the right. */
-const VANISHING_POINT_FRACTION = 0.38
+/** Right of the center, which opens the left wall with the level grid. */
+const VANISHING_POINT_FRACTION = 0.62
 const DEPTH_SHARE = 0.88
 const PEAK_HEIGHT_SHARE = 0.62
+/** Taller peaks would hide what lies behind them. */
+const MAX_PEAK_HEIGHT_PER_WIDTH = 0.62
 
 /**
  * A one-point perspective. A slice of the surface shrinks toward the vanishing
@@ -29,7 +31,12 @@ export class SurfaceProjection {
         const height = area.bottom - area.top
         const depth = DEPTH_SHARE * height * Math.sin(tiltRad)
         this.area = area
-        this.peakHeight = PEAK_HEIGHT_SHARE * height * Math.cos(tiltRad)
+        this.peakHeight =
+            Math.cos(tiltRad) *
+            Math.min(
+                PEAK_HEIGHT_SHARE * height,
+                MAX_PEAK_HEIGHT_PER_WIDTH * (area.right - area.left),
+            )
         this.vanishingPoint = {
             x: area.left + VANISHING_POINT_FRACTION * (area.right - area.left),
             y: area.bottom - depth / (1 - BACK_SCALE),

@@ -23,9 +23,8 @@ export function getHistoryOverview(
             ) ?? -Infinity
         )
     })
-    const finiteLevelsDb = levelsDb.filter(Number.isFinite)
-    const highestDb = max(finiteLevelsDb) ?? 0
-    const minDb = Math.max(min(finiteLevelsDb) ?? 0, highestDb - MAX_SPAN_DB)
+    const highestDb = max(levelsDb.filter(Number.isFinite)) ?? 0
+    const minDb = Math.max(min(levelsDb) ?? 0, highestDb - MAX_SPAN_DB)
     const levelRange = {
         minDb,
         maxDb: Math.max(highestDb, minDb + MIN_SPAN_DB),

@@ -1,0 +1,212 @@
+import { render, screen } from '@testing-library/react-native'
+import App from '@tonefall/App'
+import { WaterfallRenderer } from '@tonefall/components/skia/waterfall-renderer'
+import { HOP_SIZE } from '@tonefall/utils/audio-constants'
+import React, { Profiler } from 'react'
+import { StyleSheet } from 'react-native'
+
+import {
+    feedAudio,
+    launchApp,
+    pressButton,
+    pressTab,
+    settleApp,
+} from '../../../test/app-harness'
+import { createFakeServices } from '../../../test/fakes/fake-services'
+import {
+    launchView,
+    performAccessibilityAction,
+    performGesture,
+} from '../../../test/plot-harness'
+import {
+    concatenateSignals,
+    createSine,
+    createWhiteNoise,
+} from '../../../test/signals/basic-signals'
+
+const getPlot = () => screen.getByRole('img', { name: /^Waterfall/ })
+const getPlotSize = () => StyleSheet.flatten(getPlot().props.style)
+const getScrubber = () =>
+    screen.getByRole('slider', { name: 'Position in history' })
+
+/** Places the cursor at the right edge, on a linear Birding axis. */
+function placeCursor(frequencyHz) {
+    const { width, height } = getPlotSize()
+    performGesture('frequency-cursor', {
+        x: width,
+        y: (height * (12000 - frequencyHz)) / 11000,
+    })
+}
+
+afterEach(() => jest.restoreAllMocks())
+
+it('shows a placeholder until sound arrives', async () => {
+    const services = await launchView('waterfall')
+    expect(screen.getByText('Sound will appear here')).toBeVisible()
+
+    await feedAudio(services, createSine(1000, { durationSec: 0.3 }))
+
+    expect(screen.queryByText('Sound will appear here')).toBeNull()
+})
+
+it('switches between the linear and the logarithmic scale', async () => {
+    await launchView('waterfall')
+
+    await pressButton(/^Linear frequency scale/)
+
+    expect(
+        screen.getByRole('button', { name: /^Logarithmic frequency scale/ }),
+    ).toBeVisible()
+})
+
+it('ends its color key at the level of the loudest tone', async () => {
+    const services = await launchView('waterfall')
+
+    await feedAudio(services, createSine(3000, { durationSec: 0.5, rms: 0.1 }))
+
+    expect(
+        screen.getByRole('img', { name: /^Colour key from .* to 74 dB$/ }),
+    ).toBeVisible()
+})
+
+it('marks a detection on the time axis after its chip has gone', async () => {
+    const services = await launchView('waterfall')
+    services.soundClassifier.setScores({ Dog: 0.9 })
+    await feedAudio(services, createWhiteNoise(1, { durationSec: 2 }))
+
+    services.soundClassifier.setScores({})
+    await feedAudio(services, createWhiteNoise(2, { durationSec: 3 }))
+
+    expect(screen.getByLabelText('Dog')).toBeVisible()
+})
+
+describe('zoom', () => {
+    beforeEach(() => launchView('waterfall', { preset: 'birding' }))
+
+    it('narrows the range around a pinch', () => {
+        performGesture('frequency-pinch', {
+            scale: 2,
+            focalX: 0,
+            focalY: getPlotSize().height,
+        })
+
+        expect(getPlot()).toHaveAccessibleName(/1–6\.5 kHz$/)
+    })
+
+    it('is available to screen readers', () => {
+        performAccessibilityAction('img', /^Waterfall/, 'zoomIn')
+        performAccessibilityAction('img', /^Waterfall/, 'showHigher')
+
+        expect(getPlot()).toHaveAccessibleName(/6\.5–12 kHz$/)
+    })
+
+    it('returns to the preset on reset', async () => {
+        performAccessibilityAction('img', /^Waterfall/, 'zoomIn')
+
+        await pressButton('Reset zoom')
+
+        expect(getPlot()).toHaveAccessibleName(/1–12 kHz$/)
+        expect(screen.queryByRole('button', { name: 'Reset zoom' })).toBeNull()
+    })
+})
+
+describe('cursor', () => {
+    beforeEach(async () => {
+        const services = await launchView('waterfall', { preset: 'birding' })
+        await feedAudio(
+            services,
+            createSine(3520, { durationSec: 0.5, rms: 1 }),
+        )
+        placeCursor(3500)
+    })
+
+    it('reads the frequency, level, note and time of a tone', () => {
+        expect(
+            screen.getByLabelText('3,520 Hz, 94.0 dB, A7 0¢, 0.00 s'),
+        ).toBeVisible()
+    })
+
+    it('is removed by a tap', () => {
+        performGesture('frequency-tap', { x: 0, y: 0 })
+
+        expect(screen.queryByText('A7 0¢')).toBeNull()
+    })
+})
+
+describe('scrubber', () => {
+    beforeEach(async () => {
+        const services = await launchView('waterfall', { preset: 'birding' })
+        await feedAudio(
+            services,
+            concatenateSignals(
+                createSine(3520, { durationSec: 9 }),
+                createSine(1760, { durationSec: 3 }),
+            ),
+        )
+        await pressButton('Pause listening')
+    })
+
+    it('reaches earlier sound while paused', () => {
+        performGesture('history-drag', { x: 0 })
+        placeCursor(3520)
+
+        expect(getScrubber()).toHaveAccessibilityValue({ text: '4 s earlier' })
+        expect(screen.getByLabelText(/^3,520 Hz, 74\.0 dB/)).toBeVisible()
+    })
+
+    it('returns to the present when capture resumes', async () => {
+        performAccessibilityAction('slider', 'Position in history', 'decrement')
+
+        await pressButton('Start listening')
+        placeCursor(1760)
+
+        expect(
+            screen.queryByRole('slider', { name: 'Position in history' }),
+        ).toBeNull()
+        expect(screen.getByLabelText(/^1,760 Hz, 74\.0 dB/)).toBeVisible()
+    })
+})
+
+it('draws nothing behind another view, and then shows what it missed', async () => {
+    const services = await launchApp({
+        settings: {
+            preset: 'birding',
+            enabledViews: ['waterfall', 'waveform'],
+        },
+    })
+    await pressTab('Waveform')
+    const record = jest.spyOn(WaterfallRenderer.prototype, 'record')
+
+    await feedAudio(services, createSine(3520, { durationSec: 0.5 }))
+    expect(record).not.toHaveBeenCalled()
+
+    await pressTab('Waterfall')
+    placeCursor(3520)
+    expect(screen.getByLabelText(/^3,520 Hz, 74\.0 dB/)).toBeVisible()
+})
+
+it('commits at most 10 times a second while it runs', async () => {
+    const durationSec = 2
+    const services = createFakeServices()
+    services.soundClassifier.setScript([
+        { Dog: 0.9 },
+        { Dog: 0.6, Speech: 0.5 },
+    ])
+    const onRender = jest.fn()
+    render(
+        <Profiler id="app" onRender={onRender}>
+            <App services={services} />
+        </Profiler>,
+    )
+    await settleApp()
+    performGesture('frequency-cursor', { x: 300, y: 100 })
+    const samples = createWhiteNoise(1, { durationSec })
+    onRender.mockClear()
+
+    for (let offset = 0; offset < samples.length; offset += HOP_SIZE) {
+        await feedAudio(services, samples.subarray(offset, offset + HOP_SIZE))
+    }
+
+    expect(onRender.mock.calls.length).toBeGreaterThan(0)
+    expect(onRender.mock.calls.length).toBeLessThanOrEqual(10 * durationSec)
+})
