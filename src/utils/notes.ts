@@ -12,7 +12,7 @@ const PITCH_CLASSES = [
     'A#',
     'B',
 ]
-const A4_MIDI_NOTE = 69
+export const A4_MIDI_NOTE = 69
 
 export const STANDARD_A4_HZ = 440
 
