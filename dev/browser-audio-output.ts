@@ -154,7 +154,11 @@ export class BrowserAudioOutput implements AudioOutput {
                 )
             }
         }
-        this.loopbackIndex += output.length
+        // An underrun delays the rest of the stream, so the loopback waits for it.
+        this.loopbackIndex = Math.min(
+            this.loopbackIndex + output.length,
+            this.endIndex,
+        )
     }
 
     private getCurrentFrame(): number {
