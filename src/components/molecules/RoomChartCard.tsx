@@ -6,6 +6,8 @@ import { radii, spacing } from '@tonefall/theme/metrics'
 import React, { type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import RoomChartLegend from './RoomChartLegend'
+
 interface RoomChartCardProps {
     title: string
     description: string
@@ -13,6 +15,7 @@ interface RoomChartCardProps {
     summary: string
     /** Explains missing values. */
     footnote: string | null
+    hasLegend: boolean
     children: (size: Size) => ReactNode
 }
 
@@ -21,6 +24,7 @@ const RoomChartCard: React.FC<RoomChartCardProps> = ({
     description,
     summary,
     footnote,
+    hasLegend,
     children,
 }) => (
     <Card style={styles.card}>
@@ -39,6 +43,7 @@ const RoomChartCard: React.FC<RoomChartCardProps> = ({
             style={styles.plot}
         >
             <SizedView style={styles.chart}>{children}</SizedView>
+            {hasLegend && <RoomChartLegend />}
         </PlotSurface>
         {footnote && (
             <AppText variant="caption" color="mutedText" style={styles.text}>
@@ -52,7 +57,7 @@ const styles = StyleSheet.create({
     card: { padding: spacing.sm },
     text: { padding: spacing.sm },
     plot: { borderRadius: radii.tile, paddingTop: spacing.xs },
-    chart: { height: 184 },
+    chart: { height: 208 },
 })
 
 export default RoomChartCard

@@ -17,6 +17,8 @@ import { area as createArea, curveMonotoneX } from 'd3-shape'
 import React, { useId } from 'react'
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg'
 
+import { PREVIOUS_RUN_DASHES } from './RoomChartLegend'
+
 const FREQUENCY_AXIS: FrequencyAxis = {
     minHz: 36,
     maxHz: 18000,
@@ -121,7 +123,7 @@ const RoomResponseChart: React.FC<RoomResponseChartProps> = ({
                     fill="none"
                     stroke={colors.secondaryAccent}
                     strokeWidth={1.5}
-                    strokeDasharray="4 3"
+                    strokeDasharray={PREVIOUS_RUN_DASHES}
                 />
             )}
             <Path

@@ -9,17 +9,19 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { RoomTestResult } from '@tonefall/models/room-test'
 import { fontFamilies } from '@tonefall/theme/fonts'
+import { spacing } from '@tonefall/theme/metrics'
 import { max } from 'd3-array'
 import { scaleLinear } from 'd3-scale'
 import React, { type ReactNode } from 'react'
 import Svg, { G, Rect } from 'react-native-svg'
 
+import { PREVIOUS_RUN_DASHES } from './RoomChartLegend'
+
 const MIN_AXIS_TIME_SEC = 0.4
-/** Leaves room for the value above the highest bar. */
-const AXIS_HEADROOM = 1.15
+const AXIS_HEADROOM = 1.05
 const TICK_COUNT = 4
 const BAR_GAP = 2
-const VALUE_OFFSET = 10
+const VALUE_ROW_HEIGHT = 18
 const TIME_UNIT = 's'
 const FREQUENCY_UNIT = 'Hz'
 
@@ -28,7 +30,7 @@ interface RoomReverberationChartProps extends Size {
     previous?: RoomTestResult
 }
 
-/** A filled bar and its value per octave, with the previous run as a dashed bar on its left. */
+/** A filled bar per octave, the previous run as a dashed bar on its left, and a row of values per run. */
 const RoomReverberationChart: React.FC<RoomReverberationChartProps> = ({
     width,
     height,
@@ -37,11 +39,16 @@ const RoomReverberationChart: React.FC<RoomReverberationChartProps> = ({
 }) => {
     const { colors } = useTheme()
     const { formatFrequencyTick, formatNumber } = useFormatters()
+    const valueRows = [
+        { run: latest, color: colors.accent },
+        ...(previous ? [{ run: previous, color: colors.secondaryAccent }] : []),
+    ]
+    const valuesTopY = height - valueRows.length * VALUE_ROW_HEIGHT - spacing.sm
     const area = {
         left: 36,
         top: 24,
         right: width - 20,
-        bottom: height - HORIZONTAL_AXIS_HEIGHT,
+        bottom: valuesTopY - HORIZONTAL_AXIS_HEIGHT,
     }
 
     const maxTimeSec =
@@ -83,7 +90,7 @@ const RoomReverberationChart: React.FC<RoomReverberationChartProps> = ({
                         fill={colors.secondaryAccent}
                         fillOpacity={0.16}
                         stroke={colors.secondaryAccent}
-                        strokeDasharray="4 3"
+                        strokeDasharray={PREVIOUS_RUN_DASHES}
                     />
                 )}
                 {timeSec !== null && (
@@ -96,14 +103,17 @@ const RoomReverberationChart: React.FC<RoomReverberationChartProps> = ({
                         fill={colors.accent}
                     />
                 )}
-                <PlotLabel
-                    x={centerX}
-                    y={Math.min(topY, previousTopY) - VALUE_OFFSET}
-                    fill={colors.accent}
-                    fontFamily={fontFamilies.semiBold}
-                >
-                    {formatNumber(timeSec, 2)}
-                </PlotLabel>
+                {valueRows.map(({ run, color }, rowIndex) => (
+                    <PlotLabel
+                        key={run.id}
+                        x={centerX}
+                        y={valuesTopY + (rowIndex + 0.5) * VALUE_ROW_HEIGHT}
+                        fill={color}
+                        fontFamily={fontFamilies.semiBold}
+                    >
+                        {formatNumber(run.reverberationTimesSec[bandIndex], 2)}
+                    </PlotLabel>
+                ))}
             </G>
         )
     }

@@ -8,14 +8,12 @@ import {
     VARIATION_RANGE,
 } from '@tonefall/dsp/room-test-figures'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
-import { useTheme } from '@tonefall/hooks/useTheme'
 import type { RoomTestResult } from '@tonefall/models/room-test'
 import { spacing } from '@tonefall/theme/metrics'
-import React, { type ReactNode } from 'react'
+import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
-import Svg, { Path } from 'react-native-svg'
 
 const FIGURES = [
     {
@@ -39,42 +37,24 @@ interface RoomTestFiguresProps {
     previous?: RoomTestResult
 }
 
-/** The key figures, and the legend of both charts. */
+/** The key figures, and when each run was measured. */
 const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
     latest,
     previous,
 }) => {
     const { t } = useTranslation()
-    const { colors } = useTheme()
     const { formatDay, formatFrequencyRange, formatNumber, formatTime } =
         useFormatters()
 
-    const renderLegendEntry = (
+    const describeRun = (
         run: 'latest' | 'previous',
         { measuredAt }: RoomTestResult,
-    ): ReactNode => (
-        <View style={styles.legendEntry}>
-            <Svg aria-hidden width={18} height={4}>
-                <Path
-                    d="M0 2H18"
-                    strokeWidth={3}
-                    stroke={
-                        run === 'latest'
-                            ? colors.accent
-                            : colors.secondaryAccent
-                    }
-                    strokeDasharray={run === 'latest' ? undefined : '4 3'}
-                />
-            </Svg>
-            <AppText variant="caption" style={styles.legendText}>
-                {t('roomTest.runLabel', {
-                    run: t(`roomTest.${run}`),
-                    day: formatDay(measuredAt),
-                    time: formatTime(measuredAt),
-                })}
-            </AppText>
-        </View>
-    )
+    ): string =>
+        t('roomTest.runLabel', {
+            run: t(`roomTest.${run}`),
+            day: formatDay(measuredAt),
+            time: formatTime(measuredAt),
+        })
 
     return (
         <Card style={styles.card}>
@@ -95,10 +75,7 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
                                 {formatFrequencyRange(range)}
                             </AppText>
                             {previous && (
-                                <AppText
-                                    variant="caption"
-                                    color="secondaryAccent"
-                                >
+                                <AppText variant="caption">
                                     {t('roomTest.figures.previous', {
                                         value: `${formatNumber(getValue(previous), fractionDigitCount)} ${unit}`,
                                     })}
@@ -109,15 +86,15 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
                 )}
             </View>
             <Divider />
-            <View style={styles.legend}>
-                {renderLegendEntry('latest', latest)}
-                {previous ? (
-                    renderLegendEntry('previous', previous)
-                ) : (
-                    <AppText variant="caption" color="mutedText">
-                        {t('roomTest.compareHint')}
-                    </AppText>
-                )}
+            <View>
+                <AppText variant="caption">
+                    {describeRun('latest', latest)}
+                </AppText>
+                <AppText variant="caption" color="mutedText">
+                    {previous
+                        ? describeRun('previous', previous)
+                        : t('roomTest.compareHint')}
+                </AppText>
             </View>
         </Card>
     )
@@ -127,13 +104,6 @@ const styles = StyleSheet.create({
     card: { gap: spacing.md },
     figures: { flexDirection: 'row', gap: spacing.md },
     figure: { flex: 1 },
-    legend: { gap: spacing.xs },
-    legendEntry: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.sm,
-    },
-    legendText: { flex: 1 },
 })
 
 export default RoomTestFigures

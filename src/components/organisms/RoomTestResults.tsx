@@ -56,6 +56,7 @@ const RoomTestResults: React.FC<RoomTestResultsProps> = runs => {
         <>
             <RoomTestFigures {...runs} />
             <RoomChartCard
+                hasLegend={previous !== undefined}
                 title={t('roomTest.response.title')}
                 description={t('roomTest.response.description')}
                 summary={responseSummary}
@@ -68,6 +69,7 @@ const RoomTestResults: React.FC<RoomTestResultsProps> = runs => {
                 {size => <RoomResponseChart {...size} {...runs} />}
             </RoomChartCard>
             <RoomChartCard
+                hasLegend={previous !== undefined}
                 title={t('roomTest.reverberation.title')}
                 description={t('roomTest.reverberation.description')}
                 summary={t('roomTest.reverberation.summary', {

@@ -38,7 +38,10 @@ const ToneDisplay: React.FC<ToneDisplayProps> = props => {
             />
             {hasWaterfall && (
                 <PlotSurface style={styles.waterfall}>
-                    <LiveWaterfall isVisible={props.isVisible} />
+                    <LiveWaterfall
+                        isVisible={props.isVisible}
+                        scale="logarithmic"
+                    />
                 </PlotSurface>
             )}
             {isSpectrogramShown && <CaptureNotice />}
