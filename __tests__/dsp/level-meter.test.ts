@@ -41,13 +41,13 @@ describe('frequency weighting', () => {
     const thirdOctavesHz = range(-17, 14).map(band => 1000 * 10 ** (band / 10))
 
     it.each(['A', 'C', 'Z'])(
-        '%s follows its curve within 0.2 dB from 20 Hz to 20 kHz',
+        '%s follows its curve within 0.1 dB from 20 Hz to 20 kHz',
         weighting => {
             for (const frequencyHz of thirdOctavesHz) {
                 expectWithin(
                     measureGainDb(weighting, frequencyHz),
                     getWeightingDb(weighting, frequencyHz),
-                    0.2,
+                    0.1,
                 )
             }
         },

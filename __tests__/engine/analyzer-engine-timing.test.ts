@@ -63,6 +63,43 @@ describe('drawing', () => {
     })
 })
 
+describe('a JS thread at half the needed speed', () => {
+    async function feedAtHalfSpeed(harness, backlogSec) {
+        const hop = createHops(1)
+        for (
+            let lagMs = 0;
+            lagMs < backlogSec * 1000;
+            lagMs += HOP_DURATION_MS
+        ) {
+            harness.timeMs += HOP_DURATION_MS
+            await harness.feed(hop)
+        }
+    }
+
+    it('skips most drawing and no measurement', async () => {
+        const harness = await createStartedEngine()
+        const draws = harness.collectEvents('draw')
+        const readings = harness.collectEvents('level')
+
+        await feedAtHalfSpeed(harness, 4)
+
+        expect(readings).toHaveLength(Math.ceil(4000 / HOP_DURATION_MS))
+        expect(draws.length).toBeLessThan(readings.length / 3)
+    })
+
+    it('restarts the capture within the session once 5 s are queued', async () => {
+        const harness = await createStartedEngine()
+        await feedAtHalfSpeed(harness, 4.5)
+        const { id } = harness.engine.getSession()
+        expect(harness.audioInput.startCount).toBe(1)
+
+        await feedAtHalfSpeed(harness, 1)
+
+        expect(harness.audioInput.startCount).toBe(2)
+        expect(harness.engine.getSession().id).toBe(id)
+    })
+})
+
 describe('a change of the wall clock', () => {
     async function measureAcrossClockChange(changeMs) {
         const harness = await createStartedEngine({

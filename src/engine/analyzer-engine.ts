@@ -61,11 +61,9 @@ export class AnalyzerEngine {
         this.capture = new CaptureController(audioInput, state =>
             this.handleCaptureState(state),
         )
-        audioInput.events.on('samples', block => {
-            if (this.stream?.push(block, getTimeMs())) {
-                this.events.emit('draw')
-            }
-        })
+        audioInput.events.on('samples', block =>
+            this.handleBlock(block, getTimeMs()),
+        )
 
         this.recognizer = new SoundRecognizer(soundClassifier)
         this.recognizer.events
@@ -197,6 +195,16 @@ export class AnalyzerEngine {
             this.applyCalibration()
         }
         this.events.emit('captureState', state)
+    }
+
+    private handleBlock(block: Float32Array, arrivalMs: number): void {
+        if (this.stream?.push(block, arrivalMs)) {
+            this.events.emit('draw')
+        }
+        if (this.stream?.isOverrun()) {
+            // Stopping discards the queued blocks, which bounds the backlog.
+            this.capture.restart()
+        }
     }
 
     private analyzeHop(signals: HopSignals): void {

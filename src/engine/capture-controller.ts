@@ -70,6 +70,12 @@ export class CaptureController {
         this.update()
     }
 
+    /** Closes and reopens a running capture. */
+    restart(): void {
+        this.isRestartNeeded = true
+        this.update()
+    }
+
     /** Returns the function that releases the request. */
     requestCapture(): () => void {
         let isReleased = false
@@ -103,11 +109,10 @@ export class CaptureController {
     }
 
     private handleInterruption(reason: CaptureInterruptionReason): void {
-        this.isRestartNeeded = true
         if (reason !== 'routeChange' && this.isCaptureNeeded()) {
             this.fault = { status: 'interrupted', reason }
         }
-        this.update()
+        this.restart()
     }
 
     private isRequested(): boolean {

@@ -52,6 +52,10 @@ export class CaptureStream {
         )
     }
 
+    isOverrun(): boolean {
+        return this.backlogMonitor.isOverrun()
+    }
+
     /** Discards the rest of the current block, when a listener stops the capture. */
     close(): void {
         this.isClosed = true
