@@ -12,6 +12,7 @@ import {
     launchApp,
     pressButton,
     pressControl,
+    pressTab,
     settleApp,
 } from '../../test/app-harness'
 import { readSharedCsv } from '../../test/export-harness'
@@ -73,6 +74,28 @@ it('counts the current session alone, and earlier sessions in a date range', asy
     await pressButton('Date range')
 
     expect(screen.getByLabelText('Rows 64')).toBeOnTheScreen()
+})
+
+it('previews the first rows of the file', async () => {
+    const storedData = buildSessionData(30)
+
+    await openExport(storedData)
+
+    expect(screen.getByText('db_a')).toBeOnTheScreen()
+    expect(screen.getByText(storedData.splSamples[0].t)).toBeOnTheScreen()
+})
+
+it('starts on the detections of the last days when opened from the Log', async () => {
+    const detections = detectionFactory.buildList(2, {
+        startedAt: getDaysAgo(1).toISOString(),
+    })
+    const services = await launchApp({ settings: SETTINGS, detections })
+    await feedAudio(services, createSine(1000, { durationSec: 1 }))
+
+    await pressTab('Log')
+    await pressButton('Export')
+
+    expect(screen.getByLabelText('Rows 2')).toBeOnTheScreen()
 })
 
 it('exports the detections of the chosen days', async () => {

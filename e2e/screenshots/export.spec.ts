@@ -15,11 +15,12 @@ test('export, dark', async ({ page, preview }) => {
     await expect(page.getByText(/stops at 200,000 rows/)).toBeVisible()
     await preview.saveScreenshot('export-truncated')
 
-    for (const device of ['small', 'landscape', 'tablet', 'phone'] as const) {
+    for (const device of ['small', 'landscape', 'tablet'] as const) {
         await preview.setDevice(device)
         await preview.saveScreenshot(`export-spectrum-${device}`)
     }
 
+    await preview.setDevice('phone')
     await preview.pressButton('Date range')
     await preview.pressButton(/^First day/)
     await preview.saveScreenshot('export-calendar')

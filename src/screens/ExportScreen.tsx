@@ -1,14 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 import SectionTitle from '@tonefall/components/atoms/SectionTitle'
+import CsvPreview from '@tonefall/components/molecules/CsvPreview'
 import ScreenLayout from '@tonefall/components/molecules/ScreenLayout'
 import ExportFooter from '@tonefall/components/organisms/ExportFooter'
-import ExportKindCard from '@tonefall/components/organisms/ExportKindCard'
+import ExportKindTiles from '@tonefall/components/organisms/ExportKindTiles'
 import ExportPeriodCard, {
     type ExportedSession,
 } from '@tonefall/components/organisms/ExportPeriodCard'
 import ExportSpectrumCard from '@tonefall/components/organisms/ExportSpectrumCard'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
+import { useExportPlan } from '@tonefall/hooks/useExportPlan'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { type ExportForm, exportFormSchema } from '@tonefall/models/export-form'
 import {
@@ -67,12 +69,14 @@ const ExportScreen: React.FC<ExportScreenProps> = ({ navigation, route }) => {
     const { t } = useTranslation()
     const [preset] = useSetting('preset')
     const session = useExportedSession(route.params?.sessionId)
+    // The Log, which lists every day, passes a kind without a session.
+    const isLogExport = route.params?.kind && !route.params.sessionId
     const { control } = useForm<ExportForm>({
         mode: 'onChange',
         resolver: zodResolver(exportFormSchema),
         defaultValues: {
             kind: route.params?.kind ?? 'spl',
-            scope: session ? 'session' : 'days',
+            scope: session && !isLogExport ? 'session' : 'days',
             firstDay: dayjs()
                 .subtract(DEFAULT_DAY_COUNT - 1, 'day')
                 .toDate(),
@@ -86,22 +90,40 @@ const ExportScreen: React.FC<ExportScreenProps> = ({ navigation, route }) => {
         () => createRequest(values, session),
         [values, session],
     )
+    const kind = useWatch({ control, name: 'kind' })
+    const [planState, refreshPlan] = useExportPlan(request)
+    const plan = planState.status === 'ready' ? planState.plan : null
 
     return (
         <ScreenLayout
             isScrollable
             title={t('export.title')}
             onBack={navigation.goBack}
-            footer={<ExportFooter request={request} />}
+            footer={
+                <ExportFooter
+                    kind={kind}
+                    planState={planState}
+                    onRefresh={refreshPlan}
+                />
+            }
         >
             <SectionTitle title={t('export.data')} />
-            <ExportKindCard control={control} />
+            <ExportKindTiles control={control} />
             <SectionTitle title={t('export.period.title')} />
             <ExportPeriodCard control={control} session={session} />
-            {values.kind === 'spectrum' && (
+            {kind === 'spectrum' && (
                 <>
                     <SectionTitle title={t('export.spectrum.title')} />
                     <ExportSpectrumCard control={control} />
+                </>
+            )}
+            {plan !== null && plan.firstRows.length > 0 && (
+                <>
+                    <SectionTitle title={t('export.preview')} />
+                    <CsvPreview
+                        header={plan.source.header}
+                        rows={plan.firstRows}
+                    />
                 </>
             )}
         </ScreenLayout>

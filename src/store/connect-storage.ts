@@ -32,6 +32,9 @@ import {
 import { loadTonePresets } from './reducers/tone-presets'
 import type { AppStore } from './store'
 
+/** Each batch ends with a write, which yields the JS thread. */
+const DELETION_BATCH_LENGTH = 2000
+
 type StorageServices = Pick<Services, 'storage' | 'fileStore'>
 
 interface StorageDependencies {
@@ -100,7 +103,12 @@ export function connectStorage({
 
     async function deleteExpiredData(): Promise<void> {
         const { retentionDays } = selectSettings(store.getState())
-        store.dispatch(removeDetections(findExpiredDetections(retentionDays)))
+        const detections = findExpiredDetections(retentionDays)
+        while (detections.length > 0) {
+            const batch = detections.splice(-DELETION_BATCH_LENGTH)
+            store.dispatch(removeDetections(batch))
+            await database.detections.flush()
+        }
         await database.spectrumFrames
             .deleteBefore(getRetentionCutoffMs(retentionDays))
             .catch(ignoreCleanupFailure)

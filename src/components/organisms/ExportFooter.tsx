@@ -4,33 +4,41 @@ import FractionBar from '@tonefall/components/atoms/FractionBar'
 import OutlinedButton from '@tonefall/components/atoms/OutlinedButton'
 import Readout from '@tonefall/components/atoms/Readout'
 import { useCsvSharing } from '@tonefall/hooks/useCsvSharing'
-import { useExportPlan } from '@tonefall/hooks/useExportPlan'
+import type { ExportPlanState } from '@tonefall/hooks/useExportPlan'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
-import type { ExportRequest } from '@tonefall/services/data/export-plan'
+import type { ExportKind } from '@tonefall/models/export-form'
 import { spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import ExportNotice from './ExportNotice'
 
+/** With large text the notice scrolls, so that the form stays visible. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.25
+
 interface ExportFooterProps {
-    /** Null while the form does not describe a period. */
-    request: ExportRequest | null
+    kind: ExportKind
+    planState: ExportPlanState
+    onRefresh: () => void
 }
 
 /** The row count and the export button, or the progress of a running export. */
-const ExportFooter: React.FC<ExportFooterProps> = ({ request }) => {
+const ExportFooter: React.FC<ExportFooterProps> = ({
+    kind,
+    planState,
+    onRefresh,
+}) => {
     const { t } = useTranslation()
     const { formatNumber } = useFormatters()
-    const [planState, refreshPlan] = useExportPlan(request)
+    const { height } = useWindowDimensions()
     const sharing = useCsvSharing()
     const source = planState.status === 'ready' ? planState.plan.source : null
 
     const exportRows = async (): Promise<void> => {
         // A running session has more rows by the time the share sheet closes.
         if (source && (await sharing.share(source))) {
-            refreshPlan()
+            onRefresh()
         }
     }
 
@@ -65,14 +73,16 @@ const ExportFooter: React.FC<ExportFooterProps> = ({ request }) => {
 
     return (
         <View style={styles.footer}>
-            {request && (
+            <ScrollView
+                style={{ maxHeight: height * MAX_NOTICE_HEIGHT_FRACTION }}
+            >
                 <ExportNotice
-                    kind={request.kind}
+                    kind={kind}
                     planState={planState}
                     sharingState={sharing.state}
-                    onRetry={refreshPlan}
+                    onRetry={onRefresh}
                 />
-            )}
+            </ScrollView>
             <View style={styles.row}>
                 <Readout
                     label={t('export.rowCount')}
@@ -97,10 +107,10 @@ const ExportFooter: React.FC<ExportFooterProps> = ({ request }) => {
 }
 
 const styles = StyleSheet.create({
-    footer: { flex: 1, gap: spacing.md },
+    footer: { flex: 1, gap: spacing.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
     progress: { flex: 1, gap: spacing.sm },
-    rowCount: { minWidth: 104 },
+    rowCount: { minWidth: 112 },
     button: { flex: 1 },
 })
 

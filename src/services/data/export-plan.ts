@@ -5,11 +5,12 @@ import type { SpectrumFrameStore } from '@tonefall/services/local/spectrum-frame
 import { PRESET_RANGES } from '@tonefall/utils/frequency-presets'
 import { bisector, sort } from 'd3-array'
 
-import type { CsvSource } from './csv-file'
+import type { CsvRow, CsvSource } from './csv-file'
 import { type ExportPeriod, getSessionPeriod } from './export-period'
 import { createSpectrumSource } from './spectrum-csv-source'
 
-export const MAX_EXPORT_ROW_COUNT = 200_000
+const MAX_EXPORT_ROW_COUNT = 200_000
+const PREVIEW_ROW_COUNT = 3
 
 export interface ExportRequest extends Pick<
     ExportForm,
@@ -29,6 +30,7 @@ export interface ExportableData {
 
 export interface ExportPlan {
     source: CsvSource
+    firstRows: CsvRow[]
     /** Time of the file's last row when the row limit cuts it short, else null. */
     truncatedAt: string | null
 }
@@ -143,8 +145,9 @@ export async function planExport(
     signal?: AbortSignal,
 ): Promise<ExportPlan> {
     const source = await createSource(data, request, signal)
+    const firstRows = await source.readRows(0, PREVIEW_ROW_COUNT)
     if (source.rowCount <= MAX_EXPORT_ROW_COUNT) {
-        return { source, truncatedAt: null }
+        return { source, firstRows, truncatedAt: null }
     }
     // The first column of every export is its time.
     const [[lastRowTime]] = await source.readRows(
@@ -153,6 +156,7 @@ export async function planExport(
     )
     return {
         source: { ...source, rowCount: MAX_EXPORT_ROW_COUNT },
+        firstRows,
         truncatedAt: String(lastRowTime),
     }
 }

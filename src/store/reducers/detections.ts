@@ -12,7 +12,6 @@ import {
     sliceDetections,
     upsertDetections,
 } from '@tonefall/store/detection-chunks'
-import { sum } from 'd3-array'
 
 interface DetectionsState {
     readonly chunks: DetectionChunks
@@ -52,7 +51,6 @@ export const detectionsSlice = createSlice({
         selectAreDetectionsLoaded: state => state.isLoaded,
         /** Oldest first. A chunk keeps its identity until one of its detections changes. */
         selectDetectionChunks: state => state.chunks,
-        selectDetectionCount: state => sum(state.chunks, chunk => chunk.length),
         selectLatestDetection: (state): Detection | null =>
             state.chunks.at(-1)?.at(-1) ?? null,
         /** Detections with `startMs <= startedAt < endMs`, oldest first. */
@@ -77,7 +75,6 @@ export const {
 export const {
     selectAreDetectionsLoaded,
     selectDetectionChunks,
-    selectDetectionCount,
     selectDetectionsInRange,
     selectLatestDetection,
 } = detectionsSlice.selectors
