@@ -8,13 +8,13 @@ import {
     isBlankGrid,
 } from '@tonefall/dsp/art-conversion'
 import type { AudioClip } from '@tonefall/types/playback'
-import { decodeImageFile } from '@tonefall/utils/art-rasterization'
 import {
     type FrequencyPreset,
     PRESET_RANGES,
 } from '@tonefall/utils/frequency-presets'
 
 import { loadHeadlessSkia } from './headless-skia'
+import { readImageFile } from './image-file'
 
 /** The clip that the Art screen plays for an imported file with its default effects. */
 export async function loadArtClip(
@@ -23,7 +23,7 @@ export async function loadArtClip(
 ): Promise<AudioClip> {
     const skiaModule = await loadHeadlessSkia()
     const fileBytes = new Uint8Array(await readFile(imageFilePath))
-    const grid = convertImageToGrid(decodeImageFile(skiaModule, fileBytes))
+    const grid = convertImageToGrid(readImageFile(skiaModule, fileBytes))
     if (isBlankGrid(grid)) {
         throw new Error(`${imageFilePath} has a single colour`)
     }

@@ -1,7 +1,8 @@
 import * as skiaModule from '@shopify/react-native-skia'
 import type { ImagePicker } from '@tonefall/types/image-picker'
-import { decodeImageFile } from '@tonefall/utils/art-rasterization'
 import { validateImageFileSize } from '@tonefall/utils/image-limits'
+
+import { readImageFile } from './image-file'
 
 /** Resolves with null when the user closes the file dialog. */
 function selectImageFile(): Promise<File | null> {
@@ -29,7 +30,7 @@ export function createBrowserImagePicker(): ImagePicker {
                 uri: `file:///${encodeURIComponent(file.name)}`,
                 fileName: file.name,
                 sizeBytes: file.size,
-                ...decodeImageFile(skiaModule, fileBytes),
+                ...readImageFile(skiaModule, fileBytes),
             }
         },
     }

@@ -25,6 +25,9 @@ export function useArtImport(onImported: (image: ArtImage) => void): ArtImport {
         useState<ArtImportFailureReason>('unreadableImage')
 
     const importImage = async (): Promise<void> => {
+        if (status === 'importing') {
+            return
+        }
         setStatus('importing')
         const result = await importArtImage(services.imagePicker)
         if (result.status === 'failed') {

@@ -38,6 +38,9 @@ const ArtScreen: React.FC = () => {
     const needsCapture = isFocused && (isPlaying || playback.hasJustCompleted)
     const isLiveViewShown = needsCapture && captureState.status === 'running'
     useCaptureRequest(needsCapture)
+    const portraitPreviewStyle = isLiveViewShown
+        ? styles.livePreviewPane
+        : styles.previewPane
 
     const buttons = (
         <View style={styles.buttons}>
@@ -67,7 +70,7 @@ const ArtScreen: React.FC = () => {
                     isLandscape ? styles.row : styles.column,
                 ]}
             >
-                <View style={isLandscape ? styles.pane : styles.previewPane}>
+                <View style={isLandscape ? styles.pane : portraitPreviewStyle}>
                     <ArtPreview
                         source={source}
                         grid={grid}
@@ -77,16 +80,18 @@ const ArtScreen: React.FC = () => {
                     {isLandscape && buttons}
                 </View>
                 <View style={styles.pane}>
-                    <PlaybackNotice state={playback.state} />
-                    {isPlaying && <CaptureNotice />}
-                    {isLiveViewShown && (
-                        <ArtLiveView columnCount={grid.columnCount} />
-                    )}
-                    <ArtControls
-                        selection={selection}
-                        isHidden={isLiveViewShown}
-                        onImport={artImport.importImage}
-                    />
+                    <View style={styles.pane}>
+                        <PlaybackNotice state={playback.state} />
+                        {isPlaying && <CaptureNotice />}
+                        {isLiveViewShown && (
+                            <ArtLiveView columnCount={grid.columnCount} />
+                        )}
+                        <ArtControls
+                            selection={selection}
+                            isHidden={isLiveViewShown}
+                            onImport={artImport.importImage}
+                        />
+                    </View>
                     {!isLandscape && buttons}
                 </View>
             </View>
@@ -110,7 +115,9 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
     },
     previewPane: { height: '36%' },
-    pane: { flex: 1, gap: spacing.sm },
+    // Gives the preview and the live spectrogram similar proportions.
+    livePreviewPane: { height: '42%' },
+    pane: { flex: 1, gap: spacing.sm, overflow: 'hidden' },
     buttons: { flexDirection: 'row', gap: spacing.sm },
     button: { flex: 1 },
 })

@@ -3,7 +3,6 @@ import type { PickedImage } from '@tonefall/types/image-picker'
 
 import { ART_ROW_COUNT, getArtColumnCount } from './art-grid'
 import { DeviceError } from './device-error'
-import { validateImageDimensions, validateImageFileSize } from './image-limits'
 
 /** The part of Skia that both the app's build and the headless Node build export. */
 export type SkiaModule = Pick<
@@ -49,16 +48,15 @@ export function rasterizeDrawing(
 }
 
 /**
- * Decodes an image file upright and scales it to the art grid. The limits are
- * checked first: Skia reads only the header until the image is drawn.
- * Throws a `DeviceError` as `ImagePicker.pick` does.
+ * Decodes an image file upright and scales it to the art grid. Skia decodes at
+ * full size, so the caller checks the image limits first. Throws a `DeviceError`
+ * whose code is `unreadableImage`.
  */
 export function decodeImageFile(
     skiaModule: SkiaModule,
     fileBytes: Uint8Array,
 ): PixelImage {
     const { Skia, FilterMode, MipmapMode } = skiaModule
-    validateImageFileSize(fileBytes.length)
     const data = Skia.Data.fromBytes(fileBytes)
     const image = Skia.Image.MakeImageFromEncoded(data)
     data.dispose()
@@ -69,7 +67,6 @@ export function decodeImageFile(
         )
     }
     try {
-        validateImageDimensions(image.width(), image.height())
         const columnCount = getArtColumnCount(image.width(), image.height())
         return rasterizeDrawing(skiaModule, columnCount, canvas =>
             canvas.drawImageRectOptions(

@@ -18,7 +18,7 @@ export function validateImageDimensions(width: number, height: number): void {
     if (width < 1 || height < 1) {
         throw new DeviceError(
             'unreadableImage',
-            `width and height must be positive, received ${width} × ${height}`,
+            `The file is not a readable image: its width × height is ${width} × ${height}`,
         )
     }
     if (width * height > MAX_IMAGE_MEGAPIXELS * 1e6) {

@@ -16,10 +16,15 @@ const POLL_INTERVAL_MS = 100
 interface ArtPlayheadProps {
     durationSec: number
     width: number
+    backgroundColor: string
 }
 
 /** Fills its parent, and dims the part of the picture that has not played yet. */
-const ArtPlayhead: React.FC<ArtPlayheadProps> = ({ durationSec, width }) => {
+const ArtPlayhead: React.FC<ArtPlayheadProps> = ({
+    durationSec,
+    width,
+    backgroundColor,
+}) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const { playbackEngine } = useRuntime()
@@ -60,10 +65,7 @@ const ArtPlayhead: React.FC<ArtPlayheadProps> = ({ durationSec, width }) => {
                     styles.unplayedPart,
                     {
                         borderLeftColor: colors.text,
-                        backgroundColor: applyOpacity(
-                            colors.plotBackground,
-                            0.6,
-                        ),
+                        backgroundColor: applyOpacity(backgroundColor, 0.6),
                     },
                     positionStyle,
                 ]}

@@ -22,6 +22,8 @@ import ArtPlayhead from './ArtPlayhead'
 
 const VERTICAL_AXIS_WIDTH = 36
 const TICK_SPACING = 48
+/** Ticks and labels keep this distance from the unit and from the rounded corners. */
+const CORNER_MARGIN = 16
 const FREQUENCY_UNIT = 'Hz'
 
 interface ArtPlotProps {
@@ -42,6 +44,7 @@ const ArtPlot: React.FC<ArtPlotProps> = ({
 }) => {
     const { formatDuration, formatFrequencyTick } = useFormatters()
     const [colormap] = useSetting('colormap')
+    const backgroundColor = getArtBackgroundColor(colormap)
 
     const height = size.height - HORIZONTAL_AXIS_HEIGHT
     const area = {
@@ -63,12 +66,14 @@ const ArtPlot: React.FC<ArtPlotProps> = ({
     const timeTicks = getX
         .ticks(Math.max(2, width / TICK_SPACING))
         .filter(Number.isInteger)
+        .filter(timeSec => getX(timeSec) < area.right - CORNER_MARGIN)
         .map(timeSec => ({
             position: getX(timeSec),
             label: formatDuration(timeSec),
         }))
     const frequencyTicks = getY
         .ticks(Math.max(3, height / TICK_SPACING))
+        .filter(frequencyHz => getY(frequencyHz) > CORNER_MARGIN)
         .map(frequencyHz => ({
             position: getY(frequencyHz),
             label: formatFrequencyTick(frequencyHz),
@@ -82,7 +87,7 @@ const ArtPlot: React.FC<ArtPlotProps> = ({
                         x={area.left}
                         width={areaWidth}
                         height={height}
-                        fill={getArtBackgroundColor(colormap)}
+                        fill={backgroundColor}
                     />
                     <VerticalAxis
                         area={area}
@@ -104,7 +109,11 @@ const ArtPlot: React.FC<ArtPlotProps> = ({
                     style={{ width, height }}
                 />
                 {hasPlayhead && (
-                    <ArtPlayhead durationSec={durationSec} width={width} />
+                    <ArtPlayhead
+                        backgroundColor={backgroundColor}
+                        durationSec={durationSec}
+                        width={width}
+                    />
                 )}
             </View>
         </>

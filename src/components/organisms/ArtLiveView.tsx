@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native'
 
 import LiveWaterfall from './LiveWaterfall'
 
-/** 3 s, so that the whole picture stays in view for a moment after it has played. */
-const MARGIN_FRAME_COUNT = 70
+/** 2 s, so that the whole picture stays in view for a moment after it has played. */
+const MARGIN_FRAME_COUNT = 47
 
 interface ArtLiveViewProps {
     columnCount: number

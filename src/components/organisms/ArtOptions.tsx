@@ -24,7 +24,8 @@ const ArtOptions: React.FC<ArtOptionsProps> = ({
     const [preset, setPreset] = useSetting('preset')
     const presetName = t(`common.presets.${preset}`)
     const range = formatFrequencyRange(PRESET_RANGES[preset])
-    const chipLabel = `${presetName} · ${range}`
+    const isFullRange = preset === 'full'
+    const chipLabel = isFullRange ? presetName : `${presetName} · ${range}`
 
     return (
         <View style={styles.options}>
@@ -55,7 +56,7 @@ const ArtOptions: React.FC<ArtOptionsProps> = ({
                     onPress={() => onToggleEffect('isOutlined')}
                 />
             </View>
-            {preset === 'full' && (
+            {isFullRange && (
                 <NoticeBanner
                     icon="information-outline"
                     message={t('art.fullRangeNotice')}
