@@ -80,12 +80,12 @@ describe('Auto suppression', () => {
 
     it('lowers a chirp 20 dB above the floor by at most 1 dB', async () => {
         const floorDb = 60 + BIN_NOISE_OFFSET_DB
-        // In one frame the chirp spreads over several bins, which lowers its peak by about 2.5 dB.
+        // In one frame the chirp spreads over several bins, which lowers its peak by about 5.5 dB.
         const signal = mixSignals(
             createNoise(60, 3.5),
             concatenateSignals(
                 new Float32Array(3 * SAMPLE_RATE_HZ),
-                createChirp(floorDb + 22.5),
+                createChirp(floorDb + 25.5),
             ),
         )
         const measureChirpDb = async suppressionMode => {

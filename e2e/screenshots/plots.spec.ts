@@ -3,7 +3,7 @@ import { type Preview, test } from '../preview'
 
 const BIRD_RECORDING = '1-100038-A-14.wav'
 const DOG_RECORDING = '1-110389-A-0.wav'
-const ROOSTER_RECORDING = '1-26806-A-1.wav'
+const BELL_RECORDING = '1-21421-A-46.wav'
 const SIREN_RECORDING = '1-31482-A-42.wav'
 
 async function openWithRecording(
@@ -91,7 +91,7 @@ test('spectrum and waveform', async ({ page, preview }) => {
 })
 
 test('3D', async ({ page, preview }) => {
-    await openWithRecording(preview, { preset: 'speech' }, ROOSTER_RECORDING)
+    await openWithRecording(preview, { preset: 'speech' }, BELL_RECORDING)
     await preview.pressTab('3D')
     await preview.saveScreenshot('plots-surface')
 

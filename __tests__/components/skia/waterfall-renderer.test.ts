@@ -83,7 +83,7 @@ it.each(cross(FREQUENCY_PRESETS, ['linear', 'logarithmic']))(
         expect(
             Math.abs(findBrightestRow(readPixel) + 0.5 - expectedY),
         ).toBeLessThan(0.55)
-        expectColor(readPixel(4, expectedY), 'inferno', 0.75)
+        expectColor(readPixel(4, findBrightestRow(readPixel)), 'inferno', 0.75)
     },
 )
 

@@ -24,14 +24,18 @@ import {
 import { PictureResourceCache } from './picture-resource-cache'
 import { recordPicture } from './record-picture'
 
-/** The texture coordinates of the mesh are a level in dB and a brightness. */
+/**
+ * The texture coordinates of the mesh are a level in dB and a brightness. The
+ * darkest colors are skipped, so that the floor stays visible in silence.
+ */
 const SURFACE_SKSL = `
 ${COLORMAP_SKSL}
 uniform float minDb;
 uniform float maxDb;
 
 half4 main(float2 coordinates) {
-    half3 color = getColor((coordinates.x - minDb) / (maxDb - minDb)).rgb;
+    float fraction = (coordinates.x - minDb) / (maxDb - minDb);
+    half3 color = getColor(max(fraction, 0.13)).rgb;
     return half4(saturate(color * clamp(coordinates.y, 0.45, 1.2)), 1.0);
 }
 `

@@ -22,14 +22,20 @@ export interface SurfaceLayout {
     levelAxis: LevelRange
 }
 
+function raiseToFloor(levelsDb: Float32Array, floorDb: number): Float32Array {
+    return levelsDb.map(levelDb => (levelDb > floorDb ? levelDb : floorDb))
+}
+
 /** `ageFrames` is the distance from the front slice to the back slice. */
 export function createSurfaceStrip(
     { projection, columnFractions, levelAxis }: SurfaceLayout,
-    frontLevelsDb: Float32Array,
-    backLevelsDb: Float32Array,
+    frontSliceDb: Float32Array,
+    backSliceDb: Float32Array,
     ageFrames: number,
 ): SurfaceStrip {
     const { minDb, maxDb } = levelAxis
+    const frontLevelsDb = raiseToFloor(frontSliceDb, minDb)
+    const backLevelsDb = raiseToFloor(backSliceDb, minDb)
     const frontOrigin = projection.projectPoint(0, 0, 0)
     const backOrigin = projection.projectPoint(0, 0, ageFrames)
     const backScale = projection.getScale(ageFrames)
@@ -45,9 +51,8 @@ export function createSurfaceStrip(
         const frontDb = frontLevelsDb[column]
         const backDb = backLevelsDb[column]
         const x = width * columnFractions[column]
-        const frontHeight =
-            frontDb > minDb ? pointsPerDb * (frontDb - minDb) : 0
-        const backHeight = backDb > minDb ? pointsPerDb * (backDb - minDb) : 0
+        const frontHeight = pointsPerDb * (frontDb - minDb)
+        const backHeight = pointsPerDb * (backDb - minDb)
         const brightness = 1 + FRONT_LIGHT_PER_DB * (backDb - frontDb)
         positions.push(
             { x: frontOrigin.x + x, y: frontOrigin.y - frontHeight },
