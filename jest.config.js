@@ -4,7 +4,7 @@ const RECORDING_TESTS = '__tests__/recordings/'
 
 // These packages publish untranspiled ES modules.
 const transformIgnorePatterns = [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@sayem314|@reduxjs|immer|react-redux|react-error-boundary|color|d3-|internmap|uuid))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@shopify|@sayem314|@reduxjs|immer|react-redux|react-error-boundary|color|d3-|image-dimensions|internmap|uuid))',
 ]
 
 const transform = { '\\.(mjs|[jt]sx?)$': 'babel-jest' }

@@ -3,7 +3,7 @@ import path from 'node:path'
 
 import { expect, type Page, test as baseTest } from '@playwright/test'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
-import wavefile from 'wavefile'
+import { WaveFile } from 'wavefile'
 
 import type { PreviewControls } from '../dev/preview/preview-controls'
 import { FakeStorage } from '../test/fakes/fake-storage'
@@ -101,7 +101,7 @@ export class Preview {
 
     /** Plays 48 kHz samples, in pascals, into the app's microphone. */
     async playSamples(samples: Float32Array, { isLooping = true } = {}) {
-        const wav = new wavefile.WaveFile()
+        const wav = new WaveFile()
         wav.fromScratch(1, SAMPLE_RATE_HZ, '32f', samples)
         await this.playWavBytes(Buffer.from(wav.toBuffer()), isLooping)
     }

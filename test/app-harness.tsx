@@ -2,7 +2,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import App from '@tonefall/App'
 import { HOP_SIZE, SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
 import React from 'react'
-import { AppState, type AppStateStatus } from 'react-native'
+import {
+    AppState,
+    type AppStateStatus,
+    Dimensions,
+    type ScaledSize,
+} from 'react-native'
 
 import { createFakeServices, type FakeServices } from './fakes/fake-services'
 import { seedStorage } from './seed-storage'
@@ -83,4 +88,38 @@ export async function feedAudio(services: FakeServices, samples: Float32Array) {
 export async function changeAppState(appState: AppStateStatus) {
     await act(async () => AppState.emitChange(appState))
     await advanceTime(0)
+}
+
+export async function runAccessibilityAction(
+    role: string,
+    name: string | RegExp,
+    actionName: string,
+) {
+    fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
+        nativeEvent: { actionName },
+    })
+    await settleApp()
+}
+
+/** Moves a slider as a screen reader does; a negative `stepCount` decrements. */
+export async function adjustSlider(name: string | RegExp, stepCount: number) {
+    for (let step = 0; step < Math.abs(stepCount); step++) {
+        await runAccessibilityAction(
+            'slider',
+            name,
+            stepCount > 0 ? 'increment' : 'decrement',
+        )
+    }
+}
+
+export async function typeText(label: string, text: string) {
+    fireEvent.changeText(screen.getByLabelText(label), text)
+    await settleApp()
+}
+
+export async function changeWindow(metrics: Partial<ScaledSize>) {
+    await act(async () =>
+        Dimensions.set({ window: { ...Dimensions.get('window'), ...metrics } }),
+    )
+    await settleApp()
 }

@@ -1,6 +1,6 @@
+import { getCategory } from '@tonefall/utils/categories'
 import dayjs from 'dayjs'
 
-import { getCategory } from '@tonefall/utils/categories'
 import { detectionFactory } from './factories/detection-factory'
 import { buildSplSamples, sessionFactory } from './factories/session-factory'
 import { createRandom } from './signals/basic-signals'

@@ -73,6 +73,7 @@ const ActionButton: React.FC<ActionButtonProps> = ({
 const styles = StyleSheet.create({
     button: {
         minHeight: 48,
+        minWidth: 96,
         borderRadius: radii.pill,
         justifyContent: 'center',
     },

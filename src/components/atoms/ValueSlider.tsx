@@ -65,14 +65,14 @@ const ValueSlider: React.FC<ValueSliderProps> = ({
                 <Slider
                     tapToSeek
                     disabled={isDisabled}
-                    value={value}
-                    minimumValue={range.min}
-                    maximumValue={range.max}
+                    // The slider treats a value of 0 as unset, so its own range starts at 0.
+                    value={value - range.min}
+                    maximumValue={range.max - range.min}
                     step={step}
                     minimumTrackTintColor={colors.accent}
                     maximumTrackTintColor={colors.track}
                     thumbTintColor={colors.accent}
-                    onValueChange={reportValue}
+                    onValueChange={offset => reportValue(range.min + offset)}
                     style={styles.slider}
                 />
             </View>

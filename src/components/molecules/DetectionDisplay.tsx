@@ -11,11 +11,17 @@ const MAX_SOUND_COUNTS = { compact: 2, overlay: 4 }
 
 interface DetectionDisplayProps {
     sounds: RecognizedSound[]
+    /** Shows chips whatever the setting, where the panel would cover a reading. */
+    isAlwaysCompact?: boolean
 }
 
 /** The recognized sounds as chips or as a panel, at the user's opacity. It belongs on a `PlotSurface`. */
-const DetectionDisplay: React.FC<DetectionDisplayProps> = ({ sounds }) => {
-    const [displayMode] = useSetting('displayMode')
+const DetectionDisplay: React.FC<DetectionDisplayProps> = ({
+    sounds,
+    isAlwaysCompact,
+}) => {
+    const [storedMode] = useSetting('displayMode')
+    const displayMode = isAlwaysCompact ? 'compact' : storedMode
     const [opacity] = useSetting('overlayOpacity')
     const isOverlay = displayMode === 'overlay'
 

@@ -2,10 +2,12 @@ import { useTheme } from '@tonefall/hooks/useTheme'
 import { radii, spacing } from '@tonefall/theme/metrics'
 import React, { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Menu } from 'react-native-paper'
 
 import OptionRow, { type OptionRowProps } from './OptionRow'
+
+const MENU_WIDTH = 272
 
 export interface Option<Value> extends Omit<
     OptionRowProps,
@@ -33,6 +35,7 @@ const OptionMenu = <Value,>({
 }: OptionMenuProps<Value>): ReactNode => {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const windowWidth = useWindowDimensions().width
     const [isOpen, setIsOpen] = useState(false)
 
     const selectValue = (value: Value): void => {
@@ -40,10 +43,20 @@ const OptionMenu = <Value,>({
         onSelect(value)
     }
 
+    const anchor = renderAnchor(() => setIsOpen(true))
+    // Paper aligns a menu with either edge of its anchor, and a narrow window may have room for neither.
+    const centeredPosition = windowWidth < 2 * MENU_WIDTH && {
+        left: (windowWidth - MENU_WIDTH) / 2,
+    }
+
+    if (!isOpen) {
+        return anchor
+    }
     return (
         <Menu
-            visible={isOpen}
-            anchor={renderAnchor(() => setIsOpen(true))}
+            visible
+            anchor={anchor}
+            style={centeredPosition}
             onDismiss={() => setIsOpen(false)}
             overlayAccessibilityLabel={t('common.close')}
             contentStyle={[styles.menu, { borderColor: colors.divider }]}
@@ -65,7 +78,7 @@ const OptionMenu = <Value,>({
 
 const styles = StyleSheet.create({
     menu: { borderRadius: radii.card, borderWidth: 1 },
-    options: { width: 256, paddingHorizontal: spacing.lg },
+    options: { width: MENU_WIDTH, paddingHorizontal: spacing.lg },
 })
 
 export default OptionMenu

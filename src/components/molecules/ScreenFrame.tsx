@@ -1,22 +1,25 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
-import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
+import { useScreenInsets } from '@tonefall/hooks/useScreenInsets'
 import { useTheme } from '@tonefall/hooks/useTheme'
-import React, { type PropsWithChildren, useContext } from 'react'
+import React, { type PropsWithChildren } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+interface ScreenFrameProps extends PropsWithChildren {
+    /** Lets scrolling content pass under the home indicator; the content then adds the inset itself. */
+    isBottomEdgeOpen?: boolean
+}
 
 /** A screen's background. Keeps its children clear of the system bars and the keyboard. */
-const ScreenFrame: React.FC<PropsWithChildren> = ({ children }) => {
+const ScreenFrame: React.FC<ScreenFrameProps> = ({
+    isBottomEdgeOpen,
+    children,
+}) => {
     const { colors } = useTheme()
-    const insets = useSafeAreaInsets()
-    const isLandscape = useIsLandscape()
-    // The tab bar covers the bottom inset in portrait and the left inset in landscape.
-    const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined
+    const insets = useScreenInsets()
     const padding = {
         paddingTop: insets.top,
         paddingRight: insets.right,
-        paddingLeft: hasTabBar && isLandscape ? 0 : insets.left,
-        paddingBottom: hasTabBar && !isLandscape ? 0 : insets.bottom,
+        paddingLeft: insets.left,
+        paddingBottom: isBottomEdgeOpen ? 0 : insets.bottom,
     }
 
     return (

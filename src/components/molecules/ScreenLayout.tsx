@@ -1,3 +1,4 @@
+import { useScreenInsets } from '@tonefall/hooks/useScreenInsets'
 import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -17,22 +18,35 @@ const ScreenLayout: React.FC<ScreenLayoutProps> = ({
     footer,
     children,
     ...headerProps
-}) => (
-    <ScreenFrame>
-        <ScreenHeader {...headerProps} />
-        {isScrollable ? (
-            <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={[styles.column, styles.content]}
-            >
-                {children}
-            </ScrollView>
-        ) : (
-            <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-    </ScreenFrame>
-)
+}) => {
+    const bottomInset = useScreenInsets().bottom
+    const isBottomEdgeOpen = isScrollable && !footer
+
+    return (
+        <ScreenFrame isBottomEdgeOpen={isBottomEdgeOpen}>
+            <ScreenHeader {...headerProps} />
+            {isScrollable ? (
+                <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={[
+                        styles.column,
+                        styles.content,
+                        isBottomEdgeOpen && {
+                            paddingBottom: spacing.lg + bottomInset,
+                        },
+                    ]}
+                >
+                    {children}
+                </ScrollView>
+            ) : (
+                <View style={styles.fill}>{children}</View>
+            )}
+            {footer && (
+                <View style={[styles.column, styles.footer]}>{footer}</View>
+            )}
+        </ScreenFrame>
+    )
+}
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },

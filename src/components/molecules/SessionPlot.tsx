@@ -15,7 +15,7 @@ import SessionMarkLanes, {
 } from './SessionMarkLanes'
 
 const TICK_SPACING = 80
-const LANE_MARGIN = 4
+const LANE_MARGIN = 8
 
 interface SessionPlotProps {
     size: Size
@@ -38,7 +38,7 @@ const SessionPlot: React.FC<SessionPlotProps> = ({
     const axisY = height - HORIZONTAL_AXIS_HEIGHT
     const area = {
         left: 40,
-        right: width - 16,
+        right: width - 28,
         top: 26,
         bottom: axisY - lanesHeight,
     }

@@ -11,9 +11,6 @@ import Animated, {
     withTiming,
 } from 'react-native-reanimated'
 
-/** Part of the previous tab that stays visible when the bar scrolls. */
-const SCROLL_MARGIN = 96
-
 export interface UnderlinedTabBarProps<Key extends string> {
     tabs: { key: Key; title: string }[]
     selectedKey: Key
@@ -32,6 +29,7 @@ const UnderlinedTabBar = <Key extends string>({
     const [tabLayouts, setTabLayouts] = useState<
         Record<string, LayoutRectangle>
     >({})
+    const [barWidth, setBarWidth] = useState(0)
     const { x = 0, width = 0 } = tabLayouts[selectedKey] ?? {}
 
     const indicatorPosition = useAnimatedStyle(() => ({
@@ -41,10 +39,10 @@ const UnderlinedTabBar = <Key extends string>({
 
     useEffect(() => {
         scrollView.current?.scrollTo({
-            x: Math.max(0, x - SCROLL_MARGIN),
+            x: Math.max(0, x + (width - barWidth) / 2),
             animated: !isMotionReduced,
         })
-    }, [x, isMotionReduced])
+    }, [x, width, barWidth, isMotionReduced])
 
     return (
         <ScrollView
@@ -52,6 +50,9 @@ const UnderlinedTabBar = <Key extends string>({
             role="tablist"
             horizontal
             showsHorizontalScrollIndicator={false}
+            onLayout={({ nativeEvent }) =>
+                setBarWidth(nativeEvent.layout.width)
+            }
             style={styles.bar}
             contentContainerStyle={styles.tabs}
         >
@@ -93,7 +94,7 @@ const UnderlinedTabBar = <Key extends string>({
 
 const styles = StyleSheet.create({
     bar: { flexGrow: 0, flexShrink: 0 },
-    tabs: { flexGrow: 1, paddingHorizontal: spacing.sm },
+    tabs: { flexGrow: 1, paddingHorizontal: spacing.xs },
     tab: {
         flexGrow: 1,
         minWidth: MIN_TOUCH_TARGET,

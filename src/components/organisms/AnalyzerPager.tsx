@@ -41,7 +41,7 @@ const AnalyzerPager: React.FC<AnalyzerTabs> = tabProps => (
                 hasTabBar={false}
                 renderPage={renderView}
             />
-            <AnalyzerStatusLayer />
+            <AnalyzerStatusLayer view={tabProps.selectedKey} />
         </CaptureGate>
     </PlotSurface>
 )

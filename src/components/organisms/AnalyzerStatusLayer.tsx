@@ -4,6 +4,7 @@ import Icon from '@tonefall/components/atoms/Icon'
 import DetectionDisplay from '@tonefall/components/molecules/DetectionDisplay'
 import { useAnalyzerReading } from '@tonefall/hooks/useAnalyzerReading'
 import { useCaptureState } from '@tonefall/hooks/useCaptureState'
+import type { AnalyzerView } from '@tonefall/models/settings'
 import { darkColors } from '@tonefall/theme/colors'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { radii, spacing } from '@tonefall/theme/metrics'
@@ -16,8 +17,12 @@ import CaptureNotice from './CaptureNotice'
 /** Leaves the plots' vertical axis uncovered. */
 const AXIS_CLEARANCE = 56
 
+interface AnalyzerStatusLayerProps {
+    view: AnalyzerView
+}
+
 /** Lies over the top of the plots: the recognized sounds, or why capture is not running. */
-const AnalyzerStatusLayer: React.FC = () => {
+const AnalyzerStatusLayer: React.FC<AnalyzerStatusLayerProps> = ({ view }) => {
     const { t } = useTranslation()
     const { status } = useCaptureState()
     const sounds = useAnalyzerReading(
@@ -32,7 +37,10 @@ const AnalyzerStatusLayer: React.FC = () => {
     return (
         <View style={styles.layer}>
             {status === 'running' ? (
-                <DetectionDisplay sounds={sounds ?? []} />
+                <DetectionDisplay
+                    sounds={sounds ?? []}
+                    isAlwaysCompact={view === 'meter'}
+                />
             ) : (
                 <View style={styles.statusChip}>
                     <Icon

@@ -123,7 +123,7 @@ const LevelDial: React.FC<LevelDialProps> = ({
 }
 
 const styles = StyleSheet.create({
-    dial: { flexGrow: 3, minHeight: 156 },
+    dial: { flexGrow: 3, minHeight: 156, marginBottom: 4 },
     centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     figures: { position: 'absolute', alignItems: 'center' },
     weighting: {

@@ -35,22 +35,20 @@ const SessionReportView: React.FC<SessionReportViewProps> = ({
     const [selectedTab, setSelectedTab] =
         useState<(typeof REPORT_TABS)[number]>('overview')
     const { session, startMs, endMs } = report
-    const details = [
-        `${formatDate(startMs)}, ${formatTime(startMs)}–${formatTime(endMs)}`,
-        formatDuration(session.durationSec),
+    const period = `${formatDate(startMs)}, ${formatTime(startMs)}–${formatTime(endMs)} · ${formatDuration(session.durationSec)}`
+    const calibration =
         session.calibrationOffsetDb === null
             ? t('session.uncalibrated')
-            : t('session.calibrated', {
+            : t('analyzer.meter.calibration', {
                   offset: formatSignedNumber(session.calibrationOffsetDb, 1),
-              }),
-    ]
+              })
 
     return (
         <>
             <View style={styles.heading}>
                 {name !== '' && <AppText variant="heading">{name}</AppText>}
                 <AppText variant="caption" color="mutedText">
-                    {details.join(' · ')}
+                    {`${period}\n${calibration}`}
                 </AppText>
                 {note !== '' && <AppText>{note}</AppText>}
             </View>

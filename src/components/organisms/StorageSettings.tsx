@@ -83,6 +83,7 @@ const StorageSettings: React.FC = () => {
                         period: formatPeriod(pendingRetention.days),
                     })}
                     message={t('settings.retention.confirmMessage', {
+                        count: pendingRetention.expiredCount,
                         total: formatNumber(pendingRetention.expiredCount),
                     })}
                     confirmLabel={t('common.delete')}
