@@ -76,6 +76,27 @@ it('counts the current session alone, and earlier sessions in a date range', asy
     expect(screen.getByLabelText('Rows 64')).toBeOnTheScreen()
 })
 
+it('exports one stored session from its report', async () => {
+    const sessions = [10, 20].map(durationSec =>
+        sessionFactory.build({ durationSec, name: `Street ${durationSec}` }),
+    )
+    const splSamples = sessions.flatMap(session => buildSplSamples(session))
+    const services = await launchApp({
+        settings: SETTINGS,
+        sessions,
+        splSamples,
+    })
+    await pressTab('Log')
+    await pressTab('Sessions')
+    await pressButton(/Street 10/)
+    await pressButton('Export CSV')
+    expect(screen.getByRole('button', { name: 'This session' })).toBeSelected()
+
+    await pressButton('Export CSV')
+
+    expect(readSharedCsv(services).rows).toHaveLength(20)
+})
+
 it('previews the first rows of the file', async () => {
     const storedData = buildSessionData(30)
 
