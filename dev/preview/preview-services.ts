@@ -1,3 +1,4 @@
+import type { FileLocation } from '@tonefall/types/file-store'
 import type {
     KeyValueStorage,
     PermissionStatus,
@@ -30,6 +31,14 @@ const browserStorage: KeyValueStorage = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async key => localStorage.removeItem(key),
     getAllKeys: async () => Object.keys(localStorage),
+}
+
+/** Like the phone's file store, it settles an append in a later task, so that the UI runs during an export. */
+class PreviewFileStore extends FakeFileStore {
+    async appendText(location: FileLocation, text: string): Promise<void> {
+        await new Promise(resolve => setTimeout(resolve))
+        return super.appendText(location, text)
+    }
 }
 
 /** Downloads each shared file. */
@@ -86,7 +95,7 @@ export async function createPreview(
         output => audioOutput.readLoopbackSamples(output),
     )
     const modelClassifier = await loadBrowserClassifier()
-    const fileStore = new FakeFileStore()
+    const fileStore = new PreviewFileStore()
     let widgetContent: WidgetContent | null = null
 
     const services: Services = {

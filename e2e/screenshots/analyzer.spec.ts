@@ -16,7 +16,7 @@ test('analyzer menus and states', async ({ preview, page }) => {
     await preview.saveScreenshot('analyzer-running')
     for (const [name, label] of [
         ['preset', /^Frequency range/],
-        ['colormap', /^Colours/],
+        ['colormap', /^Colors/],
         ['denoise', /^Denoise/],
     ]) {
         await preview.pressButton(label)

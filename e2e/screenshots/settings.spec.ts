@@ -25,7 +25,7 @@ for (const themeMode of ['dark', 'light'] as const) {
         await preview.pressButton('Done')
         await preview.pressButton('About')
         await preview.saveScreenshot(`about-${themeMode}`)
-        await preview.pressButton('Licences')
-        await preview.saveScreenshot(`licences-${themeMode}`)
+        await preview.pressButton('Licenses')
+        await preview.saveScreenshot(`licenses-${themeMode}`)
     })
 }

@@ -10,7 +10,7 @@ import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import AboutScreen from '@tonefall/screens/AboutScreen'
 import ExportScreen from '@tonefall/screens/ExportScreen'
-import LicencesScreen from '@tonefall/screens/LicencesScreen'
+import LicensesScreen from '@tonefall/screens/LicensesScreen'
 import RoomTestScreen from '@tonefall/screens/RoomTestScreen'
 import SessionScreen from '@tonefall/screens/SessionScreen'
 import SettingsScreen from '@tonefall/screens/SettingsScreen'
@@ -92,8 +92,8 @@ const RootNavigator: React.FC = () => {
                         />
                         <Stack.Screen name="About" component={AboutScreen} />
                         <Stack.Screen
-                            name="Licences"
-                            component={LicencesScreen}
+                            name="Licenses"
+                            component={LicensesScreen}
                         />
                     </>
                 ) : (

@@ -13,10 +13,10 @@ import { useTranslation } from 'react-i18next'
 
 const ACCURACY_TOPICS = ['level', 'recognition', 'translation'] as const
 const CREDITS = [
-    { key: 'model', name: 'YAMNet', licence: 'Apache 2.0' },
-    { key: 'ontology', name: 'AudioSet ontology', licence: 'CC BY-SA 4.0' },
-    { key: 'font', name: 'Inter', licence: 'SIL OFL 1.1' },
-    { key: 'icons', name: 'Material Design Icons', licence: 'Apache 2.0' },
+    { key: 'model', name: 'YAMNet', license: 'Apache 2.0' },
+    { key: 'ontology', name: 'AudioSet ontology', license: 'CC BY-SA 4.0' },
+    { key: 'font', name: 'Inter', license: 'SIL OFL 1.1' },
+    { key: 'icons', name: 'Material Design Icons', license: 'Apache 2.0' },
 ] as const
 
 const AboutScreen: React.FC = () => {
@@ -50,16 +50,16 @@ const AboutScreen: React.FC = () => {
             </RowCard>
             <SectionTitle title={t('about.credits.title')} />
             <RowCard>
-                {CREDITS.map(({ key, name, licence }) => (
+                {CREDITS.map(({ key, name, license }) => (
                     <ListRow
                         key={key}
                         title={name}
-                        description={`${t(`about.credits.${key}`)} · ${licence}`}
+                        description={`${t(`about.credits.${key}`)} · ${license}`}
                     />
                 ))}
                 <LinkRow
-                    title={t('about.licences')}
-                    onPress={() => navigation.navigate('Licences')}
+                    title={t('about.licenses')}
+                    onPress={() => navigation.navigate('Licenses')}
                 />
             </RowCard>
         </ScreenLayout>

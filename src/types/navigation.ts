@@ -20,7 +20,7 @@ export type RootStackParamList = {
     RoomTest: undefined
     WhatsNew: undefined
     About: undefined
-    Licences: undefined
+    Licenses: undefined
 }
 
 declare global {

@@ -52,13 +52,15 @@ const styles = StyleSheet.create({
         borderColor: darkColors.track,
         borderWidth: 1,
     },
+    // A chip that does not fit wraps to a second row, so that no name is cut short.
     chips: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         justifyContent: 'flex-end',
-        gap: spacing.sm,
+        gap: spacing.xs,
     },
     chip: {
-        flexShrink: 1,
+        maxWidth: '100%',
         minHeight: 32,
         justifyContent: 'center',
         paddingHorizontal: spacing.md,
