@@ -9,7 +9,7 @@ export const MODEL_PATH = path.resolve(
     '../assets/model/yamnet.tflite',
 )
 
-export interface ModelInstallation {
+interface ModelInstallation {
     outputPath: string
     expectedSha256: string
     readSource: () => Promise<Uint8Array>

@@ -30,6 +30,7 @@ test('log states', async ({ preview, page }) => {
     await page.mouse.up()
     await preview.getControl('button', 'Undo').waitFor()
     await preview.saveScreenshot('log-undo')
+    await preview.getControl('button', 'Undo').waitFor({ state: 'hidden' })
     await preview.pressButton('More options')
     await preview.saveScreenshot('log-menu')
     await preview.pressButton('Clear all')

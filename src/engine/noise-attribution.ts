@@ -1,3 +1,4 @@
+import { convertDbToPower, convertPowerToDb } from '@tonefall/dsp/decibels'
 import type { Detection } from '@tonefall/models/detection'
 import type { NoiseSource } from '@tonefall/models/session'
 import type { RecognitionWindow } from '@tonefall/types/recognition'
@@ -64,7 +65,7 @@ export class NoiseAttribution {
         return Array.from(totals, ([source, { energy, sampleCount }]) => ({
             source,
             sharePercent: (100 * energy) / totalEnergy,
-            levelDbA: 10 * Math.log10(energy / sampleCount),
+            levelDbA: convertPowerToDb(energy / sampleCount),
             eventCount: this.detectionCounts.get(source)?.count ?? 0,
         })).sort((first, second) => second.sharePercent - first.sharePercent)
     }
@@ -73,7 +74,7 @@ export class NoiseAttribution {
         const source = this.findSource(sample)
         const previous = totals.get(source)
         totals.set(source, {
-            energy: (previous?.energy ?? 0) + 10 ** (sample.dbA / 10),
+            energy: (previous?.energy ?? 0) + convertDbToPower(sample.dbA),
             sampleCount: (previous?.sampleCount ?? 0) + 1,
         })
     }

@@ -12,7 +12,7 @@ const GROUP_ICONS: Record<CategoryGroup, MaterialDesignIconsIconName> = {
     people: 'account',
     music: 'music',
     vehicles: 'car',
-    nature: 'weather-partly-rainy',
+    nature: 'leaf',
     home: 'home',
     alarms: 'bell-ring',
     machines: 'tools',

@@ -39,16 +39,19 @@ const CategorySwitchRow: React.FC<CategorySwitchRowProps> = ({
         state => !selectDisabledCategoryIds(state).includes(categoryId),
     )
     const ancestorIds = getFilterAncestorIds(categoryId)
-    const pathNames = [
+    // A set, because the group Music and the category Music share a name.
+    const pathNames = new Set([
         t(`filter.groups.${getCategory(categoryId).group}`),
         ...ancestorIds.slice(0, 1).map(getCategoryName),
-    ]
+    ])
     const indent = isSearchResult ? 0 : ancestorIds.length * INDENT_WIDTH
 
     return (
         <SwitchRow
             title={getCategoryName(categoryId)}
-            description={isSearchResult ? pathNames.join(' › ') : undefined}
+            description={
+                isSearchResult ? [...pathNames].join(' › ') : undefined
+            }
             leading={
                 <Icon
                     name={getCategoryIcon(categoryId)}

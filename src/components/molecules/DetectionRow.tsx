@@ -1,7 +1,6 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import FractionBar from '@tonefall/components/atoms/FractionBar'
 import IconBadge from '@tonefall/components/atoms/IconBadge'
-import Touchable from '@tonefall/components/atoms/Touchable'
 import { useCategoryName } from '@tonefall/hooks/useCategoryName'
 import type { DetectionActions } from '@tonefall/hooks/useDetectionActions'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
@@ -56,49 +55,43 @@ const DetectionRow: React.FC<DetectionRowProps> = ({
         <SwipeToDelete
             itemId={detection.id}
             onDelete={() => actions.deleteDetection(detection)}
+
+            aria-label={t('log.row.spokenSummary', texts)}
+            accessibilityActions={[
+                { name: 'delete', label: t('common.delete') },
+                {
+                    name: 'stopDetecting',
+                    label: t('log.details.stopDetecting'),
+                },
+            ]}
+            onAccessibilityAction={runAccessibilityAction}
+            onPress={() => onPress(detection)}
         >
-            <Touchable
-                aria-label={t('log.row.spokenSummary', texts)}
-                accessibilityActions={[
-                    { name: 'delete', label: t('common.delete') },
-                    {
-                        name: 'stopDetecting',
-                        label: t('log.details.stopDetecting'),
-                    },
-                ]}
-                onAccessibilityAction={runAccessibilityAction}
-                onPress={() => onPress(detection)}
-                style={styles.row}
-            >
-                <ListRow
-                    title={texts.name}
-                    description={t('log.row.summary', texts)}
-                    leading={
-                        <IconBadge
-                            icon={getCategoryIcon(detection.categoryId)}
-                        />
-                    }
-                    trailing={
-                        <View style={styles.confidence}>
-                            <AppText
-                                variant="rowTitle"
-                                color="accent"
-                                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                                style={styles.percent}
-                            >
-                                {texts.confidence}
-                            </AppText>
-                            <FractionBar fraction={detection.confidence} />
-                        </View>
-                    }
-                />
-            </Touchable>
+            <ListRow
+                title={texts.name}
+                description={t('log.row.summary', texts)}
+                leading={
+                    <IconBadge icon={getCategoryIcon(detection.categoryId)} />
+                }
+                trailing={
+                    <View style={styles.confidence}>
+                        <AppText
+                            variant="rowTitle"
+                            color="accent"
+                            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                            style={styles.percent}
+                        >
+                            {texts.confidence}
+                        </AppText>
+                        <FractionBar fraction={detection.confidence} />
+                    </View>
+                }
+            />
         </SwipeToDelete>
     )
 }
 
 const styles = StyleSheet.create({
-    row: { paddingHorizontal: spacing.lg },
     confidence: { minWidth: 44, gap: spacing.xs },
     percent: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 })

@@ -1,5 +1,6 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import Icon from '@tonefall/components/atoms/Icon'
+import Touchable from '@tonefall/components/atoms/Touchable'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
 import React, {
@@ -9,7 +10,7 @@ import React, {
     useRef,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { type AccessibilityProps, StyleSheet, View } from 'react-native'
 import Swipeable, {
     type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
@@ -17,23 +18,39 @@ import Swipeable, {
 const DELETE_DISTANCE = 112
 const SLIDE_OUT_SPRING = { mass: 1, stiffness: 900, damping: 60 }
 
-interface SwipeToDeleteProps extends PropsWithChildren {
+interface SwipeToDeleteProps extends PropsWithChildren<AccessibilityProps> {
     /** A change closes the row, because a list recycles it for another item. */
     itemId: string
+    onPress: () => void
     onDelete: () => void
 }
 
-/** Deletes on a swipe to the left. The children must offer the same action to screen readers. */
+/** A pressable row that deletes on a swipe to the left. Offer screen readers the same through `accessibilityActions`. */
 const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
     itemId,
+    onPress,
     onDelete,
     children,
+    ...accessibilityProps
 }) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const swipeableRef = useRef<SwipeableMethods>(null)
+    // The release that ends a swipe must not also count as a press.
+    const isSwipingRef = useRef(false)
 
-    useLayoutEffect(() => swipeableRef.current?.reset(), [itemId])
+    useLayoutEffect(() => {
+        swipeableRef.current?.reset()
+        isSwipingRef.current = false
+    }, [itemId])
+
+    const pressUnlessSwiping = (): void => {
+        if (!isSwipingRef.current) {
+            onPress()
+        }
+        // A cancelled swipe emits no close event.
+        isSwipingRef.current = false
+    }
 
     const renderAction = (): ReactNode => (
         <View
@@ -54,15 +71,24 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
             overshootRight={false}
             animationOptions={SLIDE_OUT_SPRING}
             renderRightActions={renderAction}
+            onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+            onSwipeableClose={() => (isSwipingRef.current = false)}
             onSwipeableOpen={onDelete}
             childrenContainerStyle={{ backgroundColor: colors.surface }}
         >
-            {children}
+            <Touchable
+                {...accessibilityProps}
+                onPress={pressUnlessSwiping}
+                style={styles.row}
+            >
+                {children}
+            </Touchable>
         </Swipeable>
     )
 }
 
 const styles = StyleSheet.create({
+    row: { paddingHorizontal: spacing.lg },
     action: {
         flex: 1,
         flexDirection: 'row',
