@@ -3,7 +3,11 @@ import { designButterworthBandPass } from '@tonefall/dsp/butterworth'
 import { analyzeRoomCapture } from '@tonefall/engine/room-analysis'
 
 import { computeTrueLevelsDb } from '../../test/room-reference'
-import { createWhiteNoise } from '../../test/signals/basic-signals'
+import {
+    concatenateSignals,
+    createWhiteNoise,
+    mixSignals,
+} from '../../test/signals/basic-signals'
 import {
     createRoomImpulseResponse,
     simulateRoomCapture,
@@ -133,6 +137,32 @@ test('bands that a small speaker does not reach have no value, and the others ar
     expect(measurement.response[0].levelDb).toBeNull()
     expect(measurement.reverberationTimesSec[0]).toBeNull()
     expectTrueResponse(measurement, room, [500, 10100])
+})
+
+test('a knock as loud as the sweep removes the octave that it bends', async () => {
+    const room = createRoomImpulseResponse({
+        seed: 1,
+        reverberationTimeSec: 0.8,
+        field: 'modal',
+    })
+    const capture = simulateRoomCapture(room, {
+        latencySec: 0.1,
+        noiseRms: getNoiseRms(40),
+    })
+    const knock = concatenateSignals(
+        new Float32Array(4.5 * 48000),
+        createWhiteNoise(3, { durationSec: 0.02, rms: getNoiseRms(0) }),
+    )
+
+    const { reverberationTimesSec } = await analyzeRoomCapture(
+        mixSignals(capture, knock),
+    )
+
+    const measuredTimesSec = reverberationTimesSec.filter(
+        timeSec => timeSec !== null,
+    )
+    expect(measuredTimesSec).toHaveLength(6)
+    expectReverberationTimes(measuredTimesSec, 0.8)
 })
 
 test('a direct connection has a flat response and no reverberation time', async () => {

@@ -13,8 +13,6 @@ const RANGE_START_RATIO = 10 ** (-5 / 10)
 const RANGE_SPAN_RATIO = 10 ** (-20 / 10)
 /** What follows the direct sound more than 45 dB below it is the measurement's own residue. */
 const MIN_REVERBERANT_ENERGY_RATIO = 10 ** (-45 / 10)
-/** A curve that fits a line worse than this has no single decay rate. */
-const MIN_DETERMINATION_COEFFICIENT = 0.9
 /** A power decay of 60 dB lasts this many time constants. */
 const TIME_CONSTANTS_PER_60_DB = Math.log(1e6)
 
@@ -23,6 +21,13 @@ export interface Decay {
     reverberationTimeSec: number | null
     /** The time from the envelope's start at which the decay meets the noise. */
     endSec: number
+}
+
+interface DecayFit {
+    /** In envelope steps. */
+    timeConstant: number
+    /** 1 − r², as in ISO 3382-2. */
+    nonlinearity: number
 }
 
 /** The end of the first interval from `startIndex` on in which the decay averages no more than `noisePower`. */
@@ -60,14 +65,8 @@ function integrateBackward(
     return curve
 }
 
-/**
- * Fits an exponential by least squares to the 20 dB of `curve` below `startEnergy`.
- * Returns its time constant in steps, or null without a good fit.
- */
-function fitTimeConstant(
-    curve: Float64Array,
-    startEnergy: number,
-): number | null {
+/** Fits a decay by least squares to the 20 dB of `curve` below `startEnergy`; null when it has none. */
+function fitDecay(curve: Float64Array, startEnergy: number): DecayFit | null {
     const startIndex = curve.findIndex(energy => energy <= startEnergy)
     const endIndex = curve.findIndex(
         energy => energy <= startEnergy * RANGE_SPAN_RATIO,
@@ -86,22 +85,29 @@ function fitTimeConstant(
         energyVariation += (logEnergy - meanLogEnergy) ** 2
         covariation += (index - meanIndex) * (logEnergy - meanLogEnergy)
     })
-    const determination = covariation ** 2 / (indexVariation * energyVariation)
-    return covariation < 0 && determination >= MIN_DETERMINATION_COEFFICIENT
-        ? -indexVariation / covariation
-        : null
+    if (covariation >= 0) {
+        return null
+    }
+    return {
+        timeConstant: -indexVariation / covariation,
+        nonlinearity: 1 - covariation ** 2 / (indexVariation * energyVariation),
+    }
 }
 
 /**
- * How far above the noise the evaluated range must end. Noise subtraction leaves
- * an error that falls with the square root of the independent samples per time
- * constant, so the margin runs from 13 dB (narrow band, short decay) to 3 dB.
+ * Rejects a fit that ends too near the noise, or that a disturbance has bent. Both
+ * limits depend on `independentSampleCount`, the product of bandwidth
+ * and time constant, which sets how much a decay fluctuates by itself.
  */
-function getRequiredNoiseMargin(
-    bandwidthHz: number,
-    timeConstantSec: number,
-): number {
-    return clamp(30 / Math.sqrt(bandwidthHz * timeConstantSec), 2, 20)
+function isReliableFit(
+    nonlinearity: number,
+    rangeEndToNoiseRatio: number,
+    independentSampleCount: number,
+): boolean {
+    // From 13 dB for a short decay in a narrow band, to 3 dB.
+    const minRatio = clamp(30 / Math.sqrt(independentSampleCount), 2, 20)
+    const maxNonlinearity = Math.min(0.025 + 0.3 / independentSampleCount, 0.1)
+    return rangeEndToNoiseRatio >= minRatio && nonlinearity <= maxNonlinearity
 }
 
 /**
@@ -123,6 +129,7 @@ export function measureDecay(
 
     // The second pass adds the tail that the first pass's decay rate predicts below the noise.
     let timeConstant = 0
+    let nonlinearity = 0
     let startEnergy = 0
     for (let pass = 0; pass < 2; pass++) {
         const hiddenEnergy =
@@ -133,20 +140,26 @@ export function measureDecay(
             RANGE_START_RATIO * curve[0],
             curve[directEndIndex],
         )
-        const fittedTimeConstant =
+        const fit =
             startEnergy > MIN_REVERBERANT_ENERGY_RATIO * curve[0]
-                ? fitTimeConstant(curve, startEnergy)
+                ? fitDecay(curve, startEnergy)
                 : null
-        if (fittedTimeConstant === null) {
+        if (!fit) {
             return unmeasurableDecay
         }
-        timeConstant = fittedTimeConstant
+        timeConstant = fit.timeConstant
+        nonlinearity = fit.nonlinearity
     }
 
     const rangeEndPower = (startEnergy * RANGE_SPAN_RATIO) / timeConstant
     const timeConstantSec = timeConstant * ENVELOPE_STEP_SEC
-    const margin = getRequiredNoiseMargin(bandwidthHz, timeConstantSec)
-    if (rangeEndPower < margin * noisePower) {
+    if (
+        !isReliableFit(
+            nonlinearity,
+            rangeEndPower / noisePower,
+            bandwidthHz * timeConstantSec,
+        )
+    ) {
         return unmeasurableDecay
     }
     return {
