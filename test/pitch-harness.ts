@@ -1,6 +1,8 @@
 import { GuitarStringTracker } from '@tonefall/engine/guitar-string-tracker'
 import { PitchTracker } from '@tonefall/engine/pitch-tracker'
 import type { GuitarStringReading, PitchReading } from '@tonefall/types/pitch'
+import { getIntervalCents } from '@tonefall/utils/notes'
+import { sort } from 'd3-array'
 
 const HOP_SAMPLE_COUNT = 683
 
@@ -37,4 +39,23 @@ export function trackGuitarStrings(
     tracker.setA4Hz(a4Hz)
     pushHops(tracker, signal)
     return lastReadings.map(({ offsetCents }) => offsetCents)
+}
+
+/** Returns the error of each reading in cents, infinite for a missing one. Skips the first 0.17 s. */
+export function measurePitchErrorsCents(
+    signal: Float32Array,
+    expectedHz: number,
+): number[] {
+    return trackPitch(signal)
+        .slice(4)
+        .map(reading =>
+            reading
+                ? Math.abs(getIntervalCents(reading.frequencyHz, expectedHz))
+                : Infinity,
+        )
+}
+
+/** The nearest-rank percentile, which allows infinite values. */
+export function get95thPercentile(values: number[]): number {
+    return sort(values)[Math.ceil(0.95 * values.length) - 1]
 }

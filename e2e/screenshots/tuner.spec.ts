@@ -61,6 +61,8 @@ test('tuner Mono', async ({ preview }) => {
 
     await preview.control('interruptCapture', 'call')
     await preview.saveScreenshot('tuner-interrupted')
+    await preview.pressButton('Try again')
+    await preview.page.getByText('Too low, tune up').waitFor()
     await preview.control('interruptCapture', 'error')
     await preview.saveScreenshot('tuner-failed')
 })

@@ -101,8 +101,7 @@ export class GuitarStringTracker {
             }
             frequenciesHz.push(estimator.estimateFrequencyHz(nominalHz))
         }
-        // A sound without any string, such as a knock, is not a strum.
-        if (frequenciesHz.some(frequencyHz => frequencyHz !== null)) {
+        if (estimator.isGuitarSound()) {
             this.frequenciesHz = frequenciesHz
             this.readings = this.createReadings()
         }

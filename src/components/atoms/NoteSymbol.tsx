@@ -16,16 +16,25 @@ interface NoteSymbolProps {
 const NoteSymbol: React.FC<NoteSymbolProps> = ({ note, size, color }) => {
     const suffixSize = 0.36 * size
     const getTextStyle = (fontSize: number): TextStyle => ({
-        fontFamily: note ? fontFamilies.extraBold : fontFamilies.regular,
+        fontFamily: fontFamilies.extraBold,
         fontSize,
         lineHeight: 1.2 * fontSize,
         color,
     })
 
+    if (!note) {
+        return (
+            <View style={[styles.placeholder, { height: 1.2 * size }]}>
+                <Text allowFontScaling={false} style={getTextStyle(suffixSize)}>
+                    {NO_VALUE}
+                </Text>
+            </View>
+        )
+    }
     return (
         <View style={[styles.row, { paddingLeft: suffixSize }]}>
             <Text allowFontScaling={false} style={getTextStyle(size)}>
-                {note?.pitchClass[0] ?? NO_VALUE}
+                {note.pitchClass[0]}
             </Text>
             <View
                 style={[
@@ -38,9 +47,9 @@ const NoteSymbol: React.FC<NoteSymbolProps> = ({ note, size, color }) => {
                 ]}
             >
                 <Text allowFontScaling={false} style={getTextStyle(suffixSize)}>
-                    {note?.octave}
+                    {note.octave}
                 </Text>
-                {note?.pitchClass.endsWith('#') && (
+                {note.pitchClass.endsWith('#') && (
                     <Icon
                         name="music-accidental-sharp"
                         size={suffixSize}
@@ -53,6 +62,7 @@ const NoteSymbol: React.FC<NoteSymbolProps> = ({ note, size, color }) => {
 }
 
 const styles = StyleSheet.create({
+    placeholder: { justifyContent: 'center' },
     row: { flexDirection: 'row' },
     suffix: {
         flexDirection: 'column-reverse',

@@ -16,7 +16,7 @@ export const MAX_SCALE_ANGLE_RAD = 0.78
 export const SCALE_RADIANS_PER_CENT = MAX_SCALE_ANGLE_RAD / MAX_OFFSET_CENTS
 
 const LABELLED_OFFSETS_CENTS = [-50, -30, -10, 10, 30, 50]
-const LABEL_DISTANCE = 15
+const LABEL_DISTANCE = 17
 
 interface TunerScaleProps {
     width: number

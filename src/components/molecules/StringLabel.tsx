@@ -2,6 +2,7 @@ import AppText from '@tonefall/components/atoms/AppText'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useTuningSummary } from '@tonefall/hooks/useTuningSummary'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
+import { spacing } from '@tonefall/theme/metrics'
 import { TUNING_APPEARANCES } from '@tonefall/theme/tuning-appearance'
 import type { GuitarStringReading } from '@tonefall/types/pitch'
 import { getTuningStatus } from '@tonefall/utils/tuning'
@@ -51,7 +52,7 @@ const StringLabel: React.FC<GuitarStringReading> = ({
                 adjustsFontSizeToFit
                 numberOfLines={isHeard ? 1 : 2}
                 maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                style={styles.offset}
+                style={[styles.offset, !isHeard && styles.notHeard]}
             >
                 {isHeard
                     ? `${formatSignedNumber(offsetCents)}¢`
@@ -63,6 +64,7 @@ const StringLabel: React.FC<GuitarStringReading> = ({
 
 const styles = StyleSheet.create({
     label: { flex: 1, alignItems: 'center', minHeight: 56 },
+    notHeard: { paddingHorizontal: spacing.xs },
     offset: { textAlign: 'center' },
 })
 

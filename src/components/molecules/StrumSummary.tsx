@@ -1,5 +1,6 @@
 import Card from '@tonefall/components/atoms/Card'
 import IconBadge from '@tonefall/components/atoms/IconBadge'
+import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { GuitarStringReading } from '@tonefall/types/pitch'
 import { getTuningStatus } from '@tonefall/utils/tuning'
@@ -17,6 +18,7 @@ interface StrumSummaryProps {
 const StrumSummary: React.FC<StrumSummaryProps> = ({ readings }) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const isLandscape = useIsLandscape()
     const offsetsCents = readings.flatMap(
         ({ offsetCents }) => offsetCents ?? [],
     )
@@ -45,7 +47,11 @@ const StrumSummary: React.FC<StrumSummaryProps> = ({ readings }) => {
     }
 
     return (
-        <Card accessible aria-live="polite" style={styles.card}>
+        <Card
+            accessible
+            aria-live="polite"
+            style={[styles.card, isLandscape && styles.growing]}
+        >
             <ListRow
                 {...getTexts()}
                 leading={
@@ -61,6 +67,7 @@ const StrumSummary: React.FC<StrumSummaryProps> = ({ readings }) => {
 }
 
 const styles = StyleSheet.create({
+    growing: { flexGrow: 1 },
     // Room for two lines of description, so that the chart above keeps its height.
     card: { minHeight: 84, justifyContent: 'center', paddingVertical: 0 },
 })

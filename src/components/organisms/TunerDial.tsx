@@ -17,7 +17,7 @@ import { StyleSheet, View } from 'react-native'
 import type { SharedValue } from 'react-native-reanimated'
 
 /** Space around the scale for its labels. */
-const SCALE_MARGIN = 32
+const SCALE_MARGIN = 34
 /** Sizes as shares of the scale's radius. */
 const NOTE_SIZE_SHARE = 0.54
 const ACCIDENTAL_SIZE_SHARE = 0.15
@@ -106,8 +106,8 @@ const TunerDial: React.FC<TunerDialProps> = ({ tuning, needleOffsetCents }) => {
 }
 
 const styles = StyleSheet.create({
-    card: { flexGrow: 2, paddingHorizontal: 0, paddingTop: 0 },
-    dial: { flexGrow: 1, minHeight: 172 },
+    card: { flexGrow: 3, paddingHorizontal: 0, paddingTop: 0 },
+    dial: { flexGrow: 1, flexBasis: 172 },
     noteRow: {
         position: 'absolute',
         alignSelf: 'center',

@@ -24,6 +24,7 @@ import {
 const SEARCH_RATIO = 2 ** (90 / 1200)
 /** Peaks 45 dB below the strongest are ignored. */
 const MIN_PEAK_POWER_RATIO = 3e-5
+const MIN_GUITAR_POWER_SHARE = 0.3
 
 function isInSearchRange(frequencyHz: number, centerHz: number): boolean {
     return (
@@ -78,9 +79,7 @@ export class StringEstimator {
     /** Call for each of `nominalsHz` in turn. Returns null when the string is not heard. */
     estimateFrequencyHz(nominalHz: number): number | null {
         const partials = range(1, MAX_FREQUENCY_HZ / nominalHz)
-        const lowerPartialsHz = this.heardStrings.flatMap(
-            ({ partialsHz }) => partialsHz,
-        )
+        const lowerPartialsHz = this.getHeardPartialsHz()
         const isOvertone = this.nominalsHz.some(
             lowerHz => lowerHz < nominalHz && isHarmonicOf(nominalHz, lowerHz),
         )
@@ -111,6 +110,19 @@ export class StringEstimator {
         }
         this.heardStrings.push(string)
         return string.partialsHz[0]
+    }
+
+    /** Whether the strings found so far account for the sound, unlike chance peaks of speech or noise. */
+    isGuitarSound(): boolean {
+        const partialsHz = this.getHeardPartialsHz()
+        const stringPeaks = this.spectrum.peaks.filter(({ frequencyHz }) =>
+            partialsHz.some(partialHz => isColliding(partialHz, frequencyHz)),
+        )
+        return this.spectrum.getPowerShare(stringPeaks) > MIN_GUITAR_POWER_SHARE
+    }
+
+    private getHeardPartialsHz(): number[] {
+        return this.heardStrings.flatMap(({ partialsHz }) => partialsHz)
     }
 
     /** Splits the peaks near `harmonicHz` that overlap a partial of a lower string. */

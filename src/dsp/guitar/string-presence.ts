@@ -13,8 +13,8 @@ const MIN_STRING_POWER_RATIO = 1.5e-3
 const MIN_RELATIVE_POWER = 0.05
 /** With this many lower strings heard, the sound is taken for a strum of all strings. */
 const FULL_STRUM_STRING_COUNT = 3
-/** In a full strum, a series within 10 dB of the lower strings is more than their upper partials. */
-const MIN_FULL_STRUM_POWER_RATIO = 0.1
+/** In a full strum, a series within 12 dB of the lower strings is more than their upper partials. */
+const MIN_FULL_STRUM_POWER_RATIO = 0.063
 
 /** Both lists have one entry per partial, the fundamental first. */
 export interface FittedString {
@@ -29,6 +29,15 @@ export function isColliding(aHz: number, bHz: number): boolean {
 /** Includes the second partial, because phone microphones attenuate the lowest fundamentals. */
 function getStringPower({ matches }: FittedString): number {
     return sum(matches.slice(0, 2).flat(), ({ power }) => power)
+}
+
+/** Equalizes the spectral slope, so that one cancelled partial changes the sum little. */
+function getEqualizedPower({ matches }: FittedString): number {
+    return sum(
+        matches.slice(0, RESOLVED_PARTIAL_COUNT),
+        (candidates, index) =>
+            (index + 1) ** 2 * sum(candidates, ({ power }) => power),
+    )
 }
 
 function countOwnPartials({ matches }: FittedString): number {
@@ -48,8 +57,7 @@ export function isStringHeard(
     lowerStrings: FittedString[],
     maxPeakPower: number,
 ): boolean {
-    const power = getStringPower(string)
-    if (power < MIN_STRING_POWER_RATIO * maxPeakPower) {
+    if (getStringPower(string) < MIN_STRING_POWER_RATIO * maxPeakPower) {
         return false
     }
 
@@ -65,10 +73,11 @@ export function isStringHeard(
     if (lowerStrings.length < FULL_STRUM_STRING_COUNT) {
         return ownPartialCount === RESOLVED_PARTIAL_COUNT
     }
-    const typicalPower = median(lowerStrings, getStringPower) ?? 0
+    const minPower =
+        MIN_FULL_STRUM_POWER_RATIO *
+        (median(lowerStrings, getEqualizedPower) ?? 0)
     return (
-        ownPartialCount >= 2 ||
-        (string.matches[0].length > 0 &&
-            power > MIN_FULL_STRUM_POWER_RATIO * typicalPower)
+        ownPartialCount > 0 ||
+        (string.matches[0].length > 0 && getEqualizedPower(string) > minPower)
     )
 }

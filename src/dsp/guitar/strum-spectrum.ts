@@ -1,4 +1,4 @@
-import { least, median, range } from 'd3-array'
+import { least, median, range, sum } from 'd3-array'
 import FFT from 'fft.js'
 
 import { fitDampedSinusoids } from './pole-fit'
@@ -11,6 +11,7 @@ const NOISE_BLOCK_SIZE = 96
 const MIN_PEAK_TO_NOISE_RATIO = 30
 /** Converts the median power of Hann-windowed noise to its mean power without a window. */
 const UNWINDOWED_NOISE_RATIO = 8 / 3 / Math.LN2
+const HANN_BANDWIDTH_BINS = 1.5
 const FIT_RADIUS_BINS = 6
 /** Half the width of the Hann window's main lobe. */
 const PEAK_RADIUS_BINS = 2.5
@@ -29,47 +30,58 @@ function getWindowedPower(values: number[], bin: number): number {
     return real * real + imaginary * imaginary
 }
 
+/** Fits a parabola through the logarithms of the three powers around `bin`. */
+function interpolatePeakBin(powers: number[], bin: number): number {
+    const before = Math.log(powers[bin - 1] / powers[bin])
+    const after = Math.log(powers[bin + 1] / powers[bin])
+    return bin + (before - after) / (2 * (before + after))
+}
+
 /** The spectrum of one analysis window of a strum. */
 export class StrumSpectrum {
     /** Local maxima above the noise floor, in ascending frequency. */
-    readonly peaks: SpectralComponent[] = []
+    readonly peaks: SpectralComponent[]
     private readonly values: number[]
     private readonly binWidthHz: number
     private readonly noisePowers: number[]
+    private readonly totalPower: number
 
+    /** The length of `samples` is a power of two. */
     constructor(samples: Float32Array, sampleRateHz: number) {
         const fft = new FFT(samples.length)
         this.binWidthHz = sampleRateHz / samples.length
         this.values = fft.createComplexArray()
         fft.realTransform(this.values, samples)
 
-        const binCount = Math.round(MAX_FREQUENCY_HZ / this.binWidthHz)
-        const powers = range(binCount + NOISE_BLOCK_SIZE).map(bin =>
+        const powers = range(samples.length / 2).map(bin =>
             bin > 0 ? getWindowedPower(this.values, bin) : 0,
         )
-        this.noisePowers = range(0, binCount, NOISE_BLOCK_SIZE).map(
+        const firstBin = Math.round(MIN_FREQUENCY_HZ / this.binWidthHz)
+        const endBin = Math.round(MAX_FREQUENCY_HZ / this.binWidthHz)
+        this.totalPower = sum(powers.slice(firstBin))
+        this.noisePowers = range(0, endBin, NOISE_BLOCK_SIZE).map(
             bin => median(powers.slice(bin, bin + NOISE_BLOCK_SIZE)) ?? 0,
         )
-        for (
-            let bin = Math.round(MIN_FREQUENCY_HZ / this.binWidthHz);
-            bin < binCount;
-            bin++
-        ) {
-            const power = powers[bin]
-            if (
-                power > powers[bin - 1] &&
-                power >= powers[bin + 1] &&
-                power > MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(bin)
-            ) {
-                const before = Math.log(powers[bin - 1] / power)
-                const after = Math.log(powers[bin + 1] / power)
-                const offset = (before - after) / (2 * (before + after))
-                this.peaks.push({
-                    frequencyHz: (bin + offset) * this.binWidthHz,
-                    power,
-                })
-            }
-        }
+        this.peaks = range(firstBin, endBin)
+            .filter(
+                bin =>
+                    powers[bin] > powers[bin - 1] &&
+                    powers[bin] >= powers[bin + 1] &&
+                    powers[bin] >
+                        MIN_PEAK_TO_NOISE_RATIO * this.getNoisePower(bin),
+            )
+            .map(bin => ({
+                frequencyHz: interpolatePeakBin(powers, bin) * this.binWidthHz,
+                power: powers[bin],
+            }))
+    }
+
+    /** Returns the share of the window's power, from 0 to 1, that lies in `peaks`. */
+    getPowerShare(peaks: SpectralComponent[]): number {
+        return (
+            (HANN_BANDWIDTH_BINS * sum(peaks, ({ power }) => power)) /
+            this.totalPower
+        )
     }
 
     isWithinPeak(frequencyHz: number, peak: SpectralComponent): boolean {
