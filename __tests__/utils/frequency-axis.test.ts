@@ -58,6 +58,12 @@ describe('zoomRange', () => {
         expect(maxHz - minHz).toBeCloseTo(120)
     })
 
+    it('ignores a step that is not finite', () => {
+        const range = { minHz: 4000, maxHz: 8000 }
+
+        expect(zoomRange(LINEAR_AXIS, range, createStep(NaN))).toEqual(range)
+    })
+
     it('returns null once zoomed out to the full axis', () => {
         expect(
             zoomRange(

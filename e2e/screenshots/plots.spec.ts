@@ -88,6 +88,8 @@ test('spectrum and waveform', async ({ page, preview }) => {
 
     await preview.pressTab('Waveform')
     await preview.saveScreenshot('plots-waveform')
+    await preview.setDevice('landscape')
+    await preview.saveScreenshot('plots-waveform-landscape')
 })
 
 test('3D', async ({ page, preview }) => {
@@ -105,6 +107,8 @@ test('3D', async ({ page, preview }) => {
     await preview.saveScreenshot('plots-surface-tilted')
     await preview.setDevice('landscape')
     await preview.saveScreenshot('plots-surface-landscape')
+    await preview.setDevice('small')
+    await preview.saveScreenshot('plots-surface-small')
 })
 
 test('views before any sound', async ({ page, preview }) => {

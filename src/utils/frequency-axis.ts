@@ -13,7 +13,7 @@ const LABELLED_MANTISSAS = [1, 2, 5]
 const UNLABELLED_MANTISSAS = [3, 4, 6, 7, 8, 9]
 const DECADES_HZ = [10, 100, 1000, 10000]
 
-export interface FrequencyTick {
+interface FrequencyTick {
     frequencyHz: number
     isLabelled: boolean
 }
@@ -51,6 +51,10 @@ export function zoomRange(
     range: FrequencyRange,
     step: ZoomStep,
 ): FrequencyRange | null {
+    // A pinch's scale is a ratio of finger distances, which can be 0.
+    if (!Object.values(step).every(Number.isFinite)) {
+        return range
+    }
     const start = getAxisFraction(fullAxis, range.minHz)
     const span = getAxisFraction(fullAxis, range.maxHz) - start
     const maxFactor = Math.max(

@@ -2,8 +2,8 @@ import type { PlotSize } from '@tonefall/types/plots'
 
 import type { PlotArea } from './axis-ticks'
 
-/** Width of the labels left of a plot. */
-export const VERTICAL_AXIS_WIDTH = 40
+/** Width of the labels left of a plot; fits `10.02k`. */
+export const VERTICAL_AXIS_WIDTH = 44
 /** Detection chips and banners cover this much of the top of a view. */
 export const TOP_OVERLAY_HEIGHT = 56
 

@@ -1,6 +1,7 @@
 import {
     createWaveformPath,
     findTriggeredWindow,
+    PATH_UNITS_PER_POINT,
 } from '@tonefall/dsp/plots/waveform-trace'
 import { HOP_SIZE } from '@tonefall/utils/audio-constants'
 import { extent, range } from 'd3-array'
@@ -16,7 +17,10 @@ function getPoints(samples, sampleCount = 240) {
         1,
         SIZE,
     )
-    const coordinates = path.slice(1).split(' ').map(Number)
+    const coordinates = path
+        .slice(1)
+        .split(' ')
+        .map(text => Number(text) / PATH_UNITS_PER_POINT)
     return range(0, coordinates.length, 2).map(index => ({
         x: coordinates[index],
         y: coordinates[index + 1],

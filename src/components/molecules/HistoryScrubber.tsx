@@ -4,6 +4,10 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
+import {
+    ADJUSTMENT_ACTIONS,
+    getAdjustmentDirection,
+} from '@tonefall/utils/adjustment-actions'
 import { HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 import { clamp } from '@tonefall/utils/clamp'
 import React, { useMemo, useRef } from 'react'
@@ -21,7 +25,6 @@ import Svg, { Path, Rect } from 'react-native-svg'
 const BAR_COUNT = 90
 const TRACK_HEIGHT = 32
 const MAX_BAR_HEIGHT = 22
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 interface HistoryScrubberProps {
     visibleFrameCount: number
@@ -62,12 +65,10 @@ const HistoryScrubber: React.FC<HistoryScrubberProps> = ({
         onBegin: centerWindow,
         onUpdate: centerWindow,
     })
-    const runAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
+    const runAction = (event: AccessibilityActionEvent): void =>
         setRewind(
-            rewindFrameCount +
-                ((nativeEvent.actionName === 'increment' ? -1 : 1) *
-                    visibleFrameCount) /
-                    2,
+            rewindFrameCount -
+                (getAdjustmentDirection(event) * visibleFrameCount) / 2,
         )
 
     return (

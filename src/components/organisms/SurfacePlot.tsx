@@ -16,6 +16,10 @@ import { useSetting } from '@tonefall/hooks/useSetting'
 import { useSharedPicture } from '@tonefall/hooks/useSharedPicture'
 import { spacing } from '@tonefall/theme/metrics'
 import type { FrequencyAxis, LevelRange, PlotSize } from '@tonefall/types/plots'
+import {
+    ADJUSTMENT_ACTIONS,
+    getAdjustmentDirection,
+} from '@tonefall/utils/adjustment-actions'
 import { HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 import { clamp } from '@tonefall/utils/clamp'
 import { fitLevelAxis } from '@tonefall/utils/level-axis'
@@ -28,7 +32,6 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 const DEFAULT_TILT_DEG = 45
 const TILT_DEG_PER_POINT = 0.25
 const TILT_STEP_DEG = 10
-const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 /** The background lies on the floor rather than on a pedestal. */
 const FLOOR_OFFSET_DB = 10
 
@@ -110,12 +113,8 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
         failOffsetX: [-10, 10],
         onUpdate: ({ changeY }) => changeTilt(TILT_DEG_PER_POINT * changeY),
     })
-    const runAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
-        changeTilt(
-            nativeEvent.actionName === 'increment'
-                ? TILT_STEP_DEG
-                : -TILT_STEP_DEG,
-        )
+    const runAction = (event: AccessibilityActionEvent): void =>
+        changeTilt(getAdjustmentDirection(event) * TILT_STEP_DEG)
 
     return (
         <GestureDetector gesture={tiltGesture}>

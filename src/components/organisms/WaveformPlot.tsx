@@ -8,6 +8,7 @@ import { AmplitudeScale } from '@tonefall/dsp/plots/amplitude-scale'
 import {
     createWaveformPath,
     findTriggeredWindow,
+    PATH_UNITS_PER_POINT,
 } from '@tonefall/dsp/plots/waveform-trace'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
@@ -146,11 +147,15 @@ const WaveformPlot: React.FC<WaveformPlotProps> = ({
                 })}
                 style={getAreaStyle(area)}
             >
-                <Svg width={width} height={height}>
+                <Svg
+                    width={width}
+                    height={height}
+                    viewBox={`0 0 ${PATH_UNITS_PER_POINT * width} ${PATH_UNITS_PER_POINT * height}`}
+                >
                     <LivePath
                         path={path}
                         stroke={colors.accent}
-                        strokeWidth={1.75}
+                        strokeWidth={1.75 * PATH_UNITS_PER_POINT}
                     />
                 </Svg>
             </View>

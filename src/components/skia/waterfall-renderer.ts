@@ -68,7 +68,7 @@ half4 main(float2 position) {
 }
 `
 
-export interface WaterfallScene {
+interface WaterfallScene {
     size: PlotSize
     axis: FrequencyAxis
     colormap: Colormap

@@ -4,6 +4,8 @@ import { getLevelFraction } from '@tonefall/utils/level-axis'
 import type { BinColumns } from './bin-columns'
 import { decodeLevelDb } from './level-codes'
 
+// Coordinates are whole points, because Hermes formats integers much faster than fractions.
+
 /** The ends of a filled path lie this far outside the plot, which hides their stroke. */
 const OUTSIDE_MARGIN = 4
 
@@ -22,7 +24,7 @@ export function createSpectrumPath(
     for (let column = 0; column < powers.length; column++) {
         const y = pointsPerDb * (maxDb - 10 * Math.log10(powers[column]))
         coordinates.push(
-            Math.round(2 * width * fractions[column]) / 2,
+            Math.round(width * fractions[column]),
             Math.round(y < bottom ? y : bottom),
         )
     }
@@ -44,7 +46,7 @@ export function createStripPath(
     for (let column = 0; column < codes.length; column++) {
         const fraction = getLevelFraction(range, decodeLevelDb(codes[column]))
         coordinates.push(
-            Math.round(2 * width * fraction) / 2,
+            Math.round(width * fraction),
             Math.round(height * (1 - fractions[column])),
         )
     }

@@ -3,7 +3,10 @@ import type { PlotSize } from '@tonefall/types/plots'
 /** One period of 40 Hz. */
 const TRIGGER_SEARCH_SAMPLE_COUNT = 1200
 
-export interface WaveformWindow {
+/** Path coordinates are whole numbers of these units, because Hermes formats integers much faster than fractions. */
+export const PATH_UNITS_PER_POINT = 10
+
+interface WaveformWindow {
     /** Fractional index of the trigger. */
     startIndex: number
     sampleCount: number
@@ -84,15 +87,15 @@ export function createWaveformPath(
     { width, height }: PlotSize,
 ): string {
     const groupSize = Math.ceil(sampleCount / width)
-    const xScale = width / sampleCount
-    const yScale = -height / 2 / limit
+    const xScale = (PATH_UNITS_PER_POINT * width) / sampleCount
+    const centerY = (PATH_UNITS_PER_POINT * height) / 2
+    const yScale = -centerY / limit
     const endIndex = Math.ceil(startIndex + sampleCount)
     const coordinates: number[] = []
     const addPoint = (index: number): void => {
         coordinates.push(
-            Math.round(10 * xScale * (index - startIndex)) / 10,
-            Math.round(10 * (height / 2 + yScale * (samples[index] - mean))) /
-                10,
+            Math.round(xScale * (index - startIndex)),
+            Math.round(centerY + yScale * (samples[index] - mean)),
         )
     }
 
