@@ -39,4 +39,18 @@ describe('createScreenshotCapturer', () => {
 
         expect([...fileAccess.files.values()]).toEqual([PNG_SIGNATURE])
     })
+
+    it('deletes earlier screenshots, but no CSV file', async () => {
+        const { fileAccess, capturer } = createCapturer()
+        await capturer.captureView({})
+        fileAccess.files.set('/cache/exports/levels.csv', Buffer.alloc(1))
+        jest.advanceTimersByTime(1000)
+
+        await capturer.captureView({})
+
+        expect([...fileAccess.files.keys()]).toEqual([
+            '/cache/exports/levels.csv',
+            '/cache/exports/tonefall-2026-01-15-093006.png',
+        ])
+    })
 })
