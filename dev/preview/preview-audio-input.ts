@@ -24,7 +24,7 @@ const FORMAT: CaptureFormat = {
 }
 /** The part of the app's own playback that reaches the simulated microphone. */
 const LOOPBACK_GAIN = 0.1
-const MAX_BLOCKS_PER_TICK = 12
+const MAX_BLOCKS_PER_TICK = 48
 
 type Source = 'microphone' | { samples: Float32Array; isLooping: boolean }
 

@@ -64,6 +64,17 @@ function createDownloadShareSheet(fileStore: FakeFileStore): ShareSheet {
     }
 }
 
+/** `AppState` follows the page's visibility, so the app goes to the background and returns. */
+function simulateVisitToSystemSettings(): void {
+    Object.defineProperty(document, 'visibilityState', {
+        value: 'hidden',
+        configurable: true,
+    })
+    document.dispatchEvent(new Event('visibilitychange'))
+    Reflect.deleteProperty(document, 'visibilityState')
+    setTimeout(() => document.dispatchEvent(new Event('visibilitychange')))
+}
+
 async function decodeWavFile(bytes: Uint8Array): Promise<Float32Array> {
     const context = new OfflineAudioContext(1, 1, SAMPLE_RATE_HZ)
     return (
@@ -131,9 +142,7 @@ export async function createPreview(
         skipAhead: durationSec => audioInput.skipAhead(durationSec),
         setPermission(status) {
             microphonePermission.status = status
-            // The app learns of the change as on a phone: capture restarts, and it returns from system settings.
-            audioInput.interrupt('routeChange')
-            document.dispatchEvent(new Event('visibilitychange'))
+            simulateVisitToSystemSettings()
         },
         interruptCapture: reason => audioInput.interrupt(reason),
         interruptPlayback: reason => audioOutput.interrupt(reason),
