@@ -19,10 +19,9 @@ const RING_SIZE = 14
 const DIGITAL_SILENCE_LEVEL_DB = -100
 
 interface PlotCursorProps {
-    /** Of the finger. */
     position: PlotPoint
-    /** Set when the crosshair follows a trace instead of the finger. */
-    crosshairY?: number
+    /** Keeps the readout still while the crosshair follows a live trace. */
+    isReadoutAtTop?: boolean
     size: PlotSize
     frequencyHz: number
     /** Null where there is no frame. */
@@ -30,10 +29,30 @@ interface PlotCursorProps {
     timeText?: string
 }
 
+function placeNearFinger({ x, y }: PlotPoint, { height }: PlotSize): PlotPoint {
+    const yAbove = y - FINGER_CLEARANCE - READOUT_SIZE.height
+    const yBelow = clamp(
+        y + FINGER_CLEARANCE,
+        TOP_OVERLAY_HEIGHT,
+        height - READOUT_SIZE.height,
+    )
+    return {
+        x: x - READOUT_SIZE.width / 2,
+        y: yAbove >= TOP_OVERLAY_HEIGHT ? yAbove : yBelow,
+    }
+}
+
+function placeAtTop({ x }: PlotPoint, { width }: PlotSize): PlotPoint {
+    return {
+        x: x < width / 2 ? x + RING_SIZE : x - RING_SIZE - READOUT_SIZE.width,
+        y: TOP_OVERLAY_HEIGHT,
+    }
+}
+
 /** A crosshair with the frequency, note and level at its center. */
 const PlotCursor: React.FC<PlotCursorProps> = ({
     position: { x, y },
-    crosshairY = y,
+    isReadoutAtTop,
     size,
     frequencyHz,
     levelDb,
@@ -56,21 +75,13 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
         cents: formatSignedNumber(offsetCents),
     })
 
-    const topAboveFinger = y - FINGER_CLEARANCE - READOUT_SIZE.height
-    const readoutPosition = {
-        left: clamp(
-            x - READOUT_SIZE.width / 2,
-            spacing.xs,
-            size.width - READOUT_SIZE.width - spacing.xs,
-        ),
-        top:
-            topAboveFinger >= TOP_OVERLAY_HEIGHT
-                ? topAboveFinger
-                : Math.min(
-                      Math.max(y + FINGER_CLEARANCE, TOP_OVERLAY_HEIGHT),
-                      size.height - READOUT_SIZE.height,
-                  ),
-    }
+    const placeReadout = isReadoutAtTop ? placeAtTop : placeNearFinger
+    const { x: readoutX, y: top } = placeReadout({ x, y }, size)
+    const left = clamp(
+        readoutX,
+        spacing.xs,
+        size.width - READOUT_SIZE.width - spacing.xs,
+    )
 
     return (
         <>
@@ -83,13 +94,13 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
             <View
                 style={[
                     styles.horizontalLine,
-                    { top: crosshairY, backgroundColor: colors.text },
+                    { top: y, backgroundColor: colors.text },
                 ]}
             />
             <View
                 style={[
                     styles.ring,
-                    { left: x, top: crosshairY, borderColor: colors.text },
+                    { left: x, top: y, borderColor: colors.text },
                 ]}
             />
             <View
@@ -99,7 +110,7 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
                     .join(', ')}
                 style={[
                     styles.readout,
-                    readoutPosition,
+                    { left, top },
                     {
                         backgroundColor: colors.surface,
                         borderColor: colors.track,

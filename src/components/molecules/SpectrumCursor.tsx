@@ -1,19 +1,14 @@
 import { readCursorLevel } from '@tonefall/dsp/plots/cursor-reading'
 import type { AveragedSpectrum } from '@tonefall/engine/plots/averaged-spectrum'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
-import type {
-    FrequencyAxis,
-    LevelRange,
-    PlotPoint,
-    PlotSize,
-} from '@tonefall/types/plots'
+import type { FrequencyAxis, LevelRange, PlotSize } from '@tonefall/types/plots'
 import { getLevelFraction } from '@tonefall/utils/level-axis'
 import React, { useCallback } from 'react'
 
 import PlotCursor from './PlotCursor'
 
 interface SpectrumCursorProps {
-    position: PlotPoint
+    x: number
     spectrum: AveragedSpectrum
     axis: FrequencyAxis
     levelAxis: LevelRange
@@ -23,14 +18,13 @@ interface SpectrumCursorProps {
 
 /** A cursor that follows the measured level at its frequency. */
 const SpectrumCursor: React.FC<SpectrumCursorProps> = ({
-    position,
+    x,
     spectrum,
     axis,
     levelAxis,
     size,
     isVisible,
 }) => {
-    const { x } = position
     const { width, height } = size
     const readLevel = useCallback(
         () => readCursorLevel(spectrum.measuredPowers, axis, x / width, width),
@@ -42,8 +36,8 @@ const SpectrumCursor: React.FC<SpectrumCursorProps> = ({
     return (
         <PlotCursor
             {...reading}
-            position={position}
-            crosshairY={y}
+            position={{ x, y }}
+            isReadoutAtTop
             size={size}
         />
     )

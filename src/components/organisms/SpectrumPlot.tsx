@@ -111,7 +111,7 @@ const SpectrumPlot: React.FC<SpectrumPlotProps> = ({
                         {cursorPosition && (
                             <SpectrumCursor
                                 {...traceProps}
-                                position={cursorPosition}
+                                x={cursorPosition.x}
                                 size={plotSize}
                             />
                         )}
