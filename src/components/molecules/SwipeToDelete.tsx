@@ -1,22 +1,21 @@
-import AppText from '@tonefall/components/atoms/AppText'
-import Icon from '@tonefall/components/atoms/Icon'
 import Touchable from '@tonefall/components/atoms/Touchable'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
-import React, {
-    type PropsWithChildren,
-    type ReactNode,
-    useLayoutEffect,
-    useRef,
-} from 'react'
-import { useTranslation } from 'react-i18next'
-import { type AccessibilityProps, StyleSheet, View } from 'react-native'
+import React, { type PropsWithChildren, useLayoutEffect, useRef } from 'react'
+import { type AccessibilityProps, StyleSheet } from 'react-native'
 import Swipeable, {
     type SwipeableMethods,
+    type SwipeableProps,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
+
+import SwipeDeleteAction from './SwipeDeleteAction'
 
 const DELETE_DISTANCE = 112
 const SLIDE_OUT_SPRING = { mass: 1, stiffness: 900, damping: 60 }
+
+const renderDeleteAction: SwipeableProps['renderRightActions'] = progress => (
+    <SwipeDeleteAction progress={progress} />
+)
 
 interface SwipeToDeleteProps extends PropsWithChildren<AccessibilityProps> {
     /** A change closes the row, because a list recycles it for another item. */
@@ -33,7 +32,6 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
     children,
     ...accessibilityProps
 }) => {
-    const { t } = useTranslation()
     const { colors } = useTheme()
     const swipeableRef = useRef<SwipeableMethods>(null)
     // The release that ends a swipe must not also count as a press.
@@ -52,25 +50,13 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
         isSwipingRef.current = false
     }
 
-    const renderAction = (): ReactNode => (
-        <View
-            aria-hidden
-            style={[styles.action, { backgroundColor: colors.error }]}
-        >
-            <Icon name="delete" color={colors.onAccent} />
-            <AppText variant="control" color="onAccent">
-                {t('common.delete')}
-            </AppText>
-        </View>
-    )
-
     return (
         <Swipeable
             ref={swipeableRef}
             rightThreshold={DELETE_DISTANCE}
             overshootRight={false}
             animationOptions={SLIDE_OUT_SPRING}
-            renderRightActions={renderAction}
+            renderRightActions={renderDeleteAction}
             onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
             onSwipeableClose={() => (isSwipingRef.current = false)}
             onSwipeableOpen={onDelete}
@@ -89,14 +75,6 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
 
 const styles = StyleSheet.create({
     row: { paddingHorizontal: spacing.lg },
-    action: {
-        flex: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'flex-end',
-        gap: spacing.sm,
-        paddingHorizontal: spacing.lg,
-    },
 })
 
 export default SwipeToDelete
