@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
+import LivePath from '@tonefall/components/atoms/LivePath'
+import Oscilloscope from '@tonefall/components/organisms/Oscilloscope'
 import { DEFAULT_TONE } from '@tonefall/models/tone'
 
 import {
@@ -52,6 +54,18 @@ async function moveSlider(name, value) {
         .findByProps({ tapToSeek: true })
     fireEvent(slider, 'valueChange', value)
     await settleApp()
+}
+
+/** The y coordinates of the oscilloscope's newest trace. */
+function getTraceHeights() {
+    const strokes = screen
+        .UNSAFE_getByType(Oscilloscope)
+        .findAllByType(LivePath)
+    return strokes
+        .at(-1)
+        .props.path.get()
+        .split('L')
+        .map(point => Number(point.split(' ')[1]))
 }
 
 beforeEach(() => {
@@ -147,6 +161,43 @@ describe('playback', () => {
         await pressTab('Generator')
 
         expect(screen.getByRole('radio', { name: 'Pink noise' })).toBeChecked()
+    })
+})
+
+describe('oscilloscope', () => {
+    it('draws the played amplitude to scale', async () => {
+        await openGenerator({ volume: 100 })
+        await pressButton('Play')
+
+        await captureOutput()
+
+        // At 25% per division, the edges of the screen are at full scale.
+        const topY = Math.min(...getTraceHeights())
+        const bottomY = Math.max(...getTraceHeights())
+        expect((bottomY - topY) / (bottomY + topY)).toBeCloseTo(
+            10 ** (-1 / 20),
+            2,
+        )
+    })
+
+    it('stays flat until the device has played a sample', async () => {
+        await openGenerator()
+
+        await pressButton('Play')
+
+        expect(new Set(getTraceHeights()).size).toBe(1)
+    })
+
+    it('draws nothing while another tab is shown', async () => {
+        await openGenerator({ waveform: 'white' })
+        await pressButton('Play')
+        await captureOutput()
+        await pressTab('Log')
+        const heights = getTraceHeights()
+
+        await captureOutput()
+
+        expect(getTraceHeights()).toEqual(heights)
     })
 })
 

@@ -59,4 +59,4 @@ const RoomIllustration: React.FC = () => {
     )
 }
 
-export default RoomIllustration
+export default React.memo(RoomIllustration)
