@@ -53,7 +53,7 @@ it("says that the result includes the phone's microphone", async () => {
     await openRoomTest()
 
     expect(
-        screen.getByText(/includes the phone's own microphone/),
+        screen.getByText(/includes the phone’s own microphone/),
     ).toBeOnTheScreen()
 })
 

@@ -65,7 +65,7 @@ it('ends its color key at the level of the loudest tone', async () => {
     await feedAudio(services, createSine(3000, { durationSec: 0.5, rms: 0.1 }))
 
     expect(
-        screen.getByRole('img', { name: /^Colour key from .* to 74 dB$/ }),
+        screen.getByRole('img', { name: /^Color key from .* to 74 dB$/ }),
     ).toBeVisible()
 })
 
