@@ -61,10 +61,6 @@ test('tuner Mono', async ({ preview }) => {
 
     await preview.control('interruptCapture', 'call')
     await preview.saveScreenshot('tuner-interrupted')
-    await preview.pressButton('Try again')
-    await preview.page.getByText('Too low, tune up').waitFor()
-    await preview.control('interruptCapture', 'error')
-    await preview.saveScreenshot('tuner-failed')
 })
 
 test('tuner Poly', async ({ preview }) => {
@@ -95,12 +91,14 @@ test('tuner in the light theme', async ({ preview }) => {
         storedData: { settings: { themeMode: 'light' } },
     })
     await preview.pressTab('Tuner')
-    await preview.playRecording('notes', 'violin-A4.wav')
-    await preview.page.waitForTimeout(5000)
-    await preview.saveScreenshot('tuner-mono-light')
     await preview.pressTab('Poly')
     await playStrum(preview, [-1, -18, 2, 27, 0, -7], '3 of 6 strings in tune')
     await preview.saveScreenshot('tuner-poly-light')
+
+    await preview.pressTab('Mono')
+    await preview.playRecording('notes', 'violin-A4.wav')
+    await preview.page.waitForTimeout(5000)
+    await preview.saveScreenshot('tuner-mono-light')
 })
 
 test('tuner without the microphone', async ({ preview }) => {
@@ -110,4 +108,14 @@ test('tuner without the microphone', async ({ preview }) => {
     })
     await preview.pressTab('Tuner')
     await preview.saveScreenshot('tuner-denied')
+})
+
+test('tuner with a microphone that fails', async ({ preview }) => {
+    await preview.page.addInitScript(() => {
+        navigator.mediaDevices.getUserMedia = () =>
+            Promise.reject(new DOMException('No device', 'NotFoundError'))
+    })
+    await preview.open({ source: 'microphone' })
+    await preview.pressTab('Tuner')
+    await preview.saveScreenshot('tuner-failed')
 })

@@ -18,8 +18,9 @@ const DECIMATION_FACTOR = 3
 const WINDOW_RATE_HZ = DECIMATED_SAMPLE_RATE_HZ / DECIMATION_FACTOR
 /** A first reading from 0.77 s of the strum, and the final one from 1.54 s. */
 const WINDOW_SIZES = [4096, 8192]
-/** The window starts this many hops after the last onset, when the remaining strings have been struck. */
-const ATTACK_HOP_COUNT = 2 /** The spectrum, E2 with A2, D3 with G3, B3 and E4 each take one hop. */
+/** Hops skipped after the last onset, in which the remaining strings are struck. */
+const ATTACK_HOP_COUNT = 1
+/** The spectrum, E2 with A2, D3 with G3, B3 and E4 each take one hop. */
 const STEP_START_STRING_INDICES = [0, 2, 4, 5]
 
 /** Reports the six open strings after each strum, and repeats that reading once per hop. */

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.md,
     },
     fill: { flex: 1 },
-    trace: { flexGrow: 1, flexBasis: 104, borderRadius: radii.card },
+    trace: { flexGrow: 1, height: 104, borderRadius: radii.card },
 })
 
 export default MonoTuner

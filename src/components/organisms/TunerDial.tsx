@@ -107,7 +107,7 @@ const TunerDial: React.FC<TunerDialProps> = ({ tuning, needleOffsetCents }) => {
 
 const styles = StyleSheet.create({
     card: { flexGrow: 3, paddingHorizontal: 0, paddingTop: 0 },
-    dial: { flexGrow: 1, flexBasis: 172 },
+    dial: { flexGrow: 1, height: 172 },
     noteRow: {
         position: 'absolute',
         alignSelf: 'center',

@@ -1,5 +1,5 @@
 const HISTORY_HOP_COUNT = 5
-/** A rise of 3 dB above the strongest of the preceding hops. */
+/** A rise of 3 dB above the preceding hops. The latest of them is left out, because a slow strum rises over two. */
 const ONSET_POWER_RATIO = 2
 
 /**
@@ -16,7 +16,8 @@ export class OnsetDetector {
             energy += difference * difference
         }
         const isOnset =
-            energy > ONSET_POWER_RATIO * Math.max(0, ...this.recentEnergies)
+            energy >
+            ONSET_POWER_RATIO * Math.max(0, ...this.recentEnergies.slice(0, -1))
         this.recentEnergies = [...this.recentEnergies, energy].slice(
             -HISTORY_HOP_COUNT,
         )

@@ -97,6 +97,7 @@ export class StringEstimator {
         }
 
         const string = {
+            offsetCents: series.offsetCents,
             partialsHz: partials.map(
                 partial =>
                     partial *

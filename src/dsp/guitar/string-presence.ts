@@ -13,11 +13,21 @@ const MIN_STRING_POWER_RATIO = 1.5e-3
 const MIN_RELATIVE_POWER = 0.05
 /** With this many lower strings heard, the sound is taken for a strum of all strings. */
 const FULL_STRUM_STRING_COUNT = 3
-/** In a full strum, a series within 12 dB of the lower strings is more than their upper partials. */
-const MIN_FULL_STRUM_POWER_RATIO = 0.063
+/** A string within this distance of the lower strings' median offset is in tune with them. */
+const MAX_RELATIVE_OFFSET_CENTS = 15
+/**
+ * In a full strum, a colliding string needs this many partials of its own, or this power relative to
+ * the lower strings. A collision is expected when the strings are in tune with each other, and a
+ * coincidence otherwise.
+ */
+const REQUIRED_EVIDENCE = {
+    expected: { ownPartialCount: 1, powerRatio: 0.063 },
+    coincidental: { ownPartialCount: 2, powerRatio: 0.16 },
+}
 
-/** Both lists have one entry per partial, the fundamental first. */
 export interface FittedString {
+    offsetCents: number
+    /** This list and `matches` have one entry per partial, the fundamental first. */
     partialsHz: number[]
     matches: PartialCandidate[][]
 }
@@ -73,11 +83,17 @@ export function isStringHeard(
     if (lowerStrings.length < FULL_STRUM_STRING_COUNT) {
         return ownPartialCount === RESOLVED_PARTIAL_COUNT
     }
-    const minPower =
-        MIN_FULL_STRUM_POWER_RATIO *
-        (median(lowerStrings, getEqualizedPower) ?? 0)
+    const typicalOffsetCents =
+        median(lowerStrings, ({ offsetCents }) => offsetCents) ?? 0
+    const typicalPower = median(lowerStrings, getEqualizedPower) ?? 0
+    const required =
+        Math.abs(string.offsetCents - typicalOffsetCents) <
+        MAX_RELATIVE_OFFSET_CENTS
+            ? REQUIRED_EVIDENCE.expected
+            : REQUIRED_EVIDENCE.coincidental
     return (
-        ownPartialCount > 0 ||
-        (string.matches[0].length > 0 && getEqualizedPower(string) > minPower)
+        ownPartialCount >= required.ownPartialCount ||
+        (string.matches[0].length > 0 &&
+            getEqualizedPower(string) > required.powerRatio * typicalPower)
     )
 }

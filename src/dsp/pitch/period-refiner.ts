@@ -4,7 +4,7 @@ export const REFINEMENT_FRAME_SIZE = SEGMENT_SIZE + MAX_SHIFT
 
 /** Keeps the phase advance unambiguous: partial k tolerates a period error of 1 / (16·k). */
 const MAX_SHIFT_PERIOD_COUNT = 8
-const MAX_PARTIAL_COUNT = 24
+const MAX_PARTIAL_COUNT = 48
 /** Partials are added, lowest first, until they hold this share of the signal's power. */
 const SUFFICIENT_POWER_SHARE = 0.5
 /** Below this share the segments hold different sounds, as at an onset. */
