@@ -1,4 +1,5 @@
 import { phosphorColors } from '@tonefall/theme/phosphor-colors'
+import type { PlotSize } from '@tonefall/types/plots'
 import { range } from 'd3-array'
 import React, { useId } from 'react'
 import { StyleSheet } from 'react-native'
@@ -11,12 +12,10 @@ import Svg, {
     Stop,
 } from 'react-native-svg'
 
-import type { Size } from './SizedView'
-
 const SCAN_LINE_PITCH = 3
 
 /** Scan lines, a vignette and a reflection, drawn over the beam. */
-const OscilloscopeGlass: React.FC<Size> = ({ width, height }) => {
+const OscilloscopeGlass: React.FC<PlotSize> = ({ width, height }) => {
     const vignetteId = useId()
     const reflectionId = useId()
     const scanLines = range(0.5, height, SCAN_LINE_PITCH).map(

@@ -3,12 +3,11 @@ import {
     VERTICAL_DIVISION_COUNT,
 } from '@tonefall/dsp/oscilloscope-scale'
 import { phosphorColors } from '@tonefall/theme/phosphor-colors'
+import type { PlotSize } from '@tonefall/types/plots'
 import { range } from 'd3-array'
 import React, { useId } from 'react'
 import { StyleSheet } from 'react-native'
 import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg'
-
-import type { Size } from './SizedView'
 
 const TICKS_PER_DIVISION = 5
 const TICK_LENGTH = 5
@@ -18,7 +17,7 @@ function divideLength(length: number, count: number): number[] {
     return range(1, count).map(index => (index * length) / count)
 }
 
-const OscilloscopeGraticule: React.FC<Size> = ({ width, height }) => {
+const OscilloscopeGraticule: React.FC<PlotSize> = ({ width, height }) => {
     const gradientId = useId()
     const gridLines = [
         ...divideLength(width, HORIZONTAL_DIVISION_COUNT).map(

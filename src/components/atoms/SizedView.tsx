@@ -1,3 +1,4 @@
+import type { PlotSize } from '@tonefall/types/plots'
 import React, { type ReactNode, useState } from 'react'
 import {
     type LayoutChangeEvent,
@@ -6,18 +7,13 @@ import {
     type ViewProps,
 } from 'react-native'
 
-export interface Size {
-    width: number
-    height: number
-}
-
 interface SizedViewProps extends Omit<ViewProps, 'children' | 'onLayout'> {
-    children: (size: Size) => ReactNode
+    children: (size: PlotSize) => ReactNode
 }
 
 /** Renders `children` with its own size once that is measured. The children never affect the size. */
 const SizedView: React.FC<SizedViewProps> = ({ children, ...viewProps }) => {
-    const [size, setSize] = useState<Size | null>(null)
+    const [size, setSize] = useState<PlotSize | null>(null)
 
     const updateSize = ({
         nativeEvent: { layout },

@@ -2,11 +2,11 @@ import ArtGridImage from '@tonefall/components/atoms/ArtGridImage'
 import HorizontalAxis, {
     HORIZONTAL_AXIS_HEIGHT,
 } from '@tonefall/components/atoms/HorizontalAxis'
-import type { Size } from '@tonefall/components/atoms/SizedView'
 import VerticalAxis from '@tonefall/components/atoms/VerticalAxis'
 import { getArtBackgroundColor } from '@tonefall/components/skia/art-grid-image'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSetting } from '@tonefall/hooks/useSetting'
+import type { PlotSize } from '@tonefall/types/plots'
 import {
     ART_ROW_COUNT,
     type ArtGrid,
@@ -27,7 +27,7 @@ const CORNER_MARGIN = 16
 const FREQUENCY_UNIT = 'Hz'
 
 interface ArtPlotProps {
-    size: Size
+    size: PlotSize
     grid: ArtGrid
     range: FrequencyRange
     summary: string

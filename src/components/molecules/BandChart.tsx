@@ -4,7 +4,6 @@ import HorizontalAxis, {
 } from '@tonefall/components/atoms/HorizontalAxis'
 import LivePath, { EMPTY_PATH } from '@tonefall/components/atoms/LivePath'
 import PlotLabel from '@tonefall/components/atoms/PlotLabel'
-import type { Size } from '@tonefall/components/atoms/SizedView'
 import VerticalAxis from '@tonefall/components/atoms/VerticalAxis'
 import { NOMINAL_CENTERS_HZ } from '@tonefall/dsp/band-analyzer'
 import { useAnalyzerEvent } from '@tonefall/hooks/useAnalyzerEvent'
@@ -13,6 +12,7 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { fontFamilies } from '@tonefall/theme/fonts'
+import type { PlotSize } from '@tonefall/types/plots'
 import {
     createBarsPath,
     createMarkersPath,
@@ -32,7 +32,7 @@ const MIN_SHOWN_LEVEL_DB = -20
 const MIN_UPRIGHT_LABEL_SPACING = 20
 
 interface BandChartProps {
-    size: Size
+    size: PlotSize
     levels: HeldBandLevels
     isVisible: boolean
 }

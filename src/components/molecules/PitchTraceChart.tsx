@@ -6,11 +6,11 @@ import HorizontalAxis, {
     HORIZONTAL_AXIS_HEIGHT,
 } from '@tonefall/components/atoms/HorizontalAxis'
 import LivePath, { EMPTY_PATH } from '@tonefall/components/atoms/LivePath'
-import type { Size } from '@tonefall/components/atoms/SizedView'
 import { useAnalyzerEvent } from '@tonefall/hooks/useAnalyzerEvent'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { TRACE_DURATION_SEC } from '@tonefall/hooks/useTuning'
+import type { PlotSize } from '@tonefall/types/plots'
 import { HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 import type { Note } from '@tonefall/utils/notes'
 import { scaleLinear } from 'd3-scale'
@@ -22,7 +22,7 @@ import Svg from 'react-native-svg'
 const TOP_MARGIN = 26
 const RIGHT_MARGIN = 20
 
-interface PitchTraceChartProps extends Size {
+interface PitchTraceChartProps extends PlotSize {
     /** One entry per hop, the latest last. */
     noteHistory: RefObject<(Note | null)[]>
     isVisible: boolean

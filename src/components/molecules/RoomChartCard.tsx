@@ -1,8 +1,9 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import Card from '@tonefall/components/atoms/Card'
 import PlotSurface from '@tonefall/components/atoms/PlotSurface'
-import SizedView, { type Size } from '@tonefall/components/atoms/SizedView'
+import SizedView from '@tonefall/components/atoms/SizedView'
 import { radii, spacing } from '@tonefall/theme/metrics'
+import type { PlotSize } from '@tonefall/types/plots'
 import React, { type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -16,7 +17,7 @@ interface RoomChartCardProps {
     /** Explains missing values. */
     footnote: string | null
     hasLegend: boolean
-    children: (size: Size) => ReactNode
+    children: (size: PlotSize) => ReactNode
 }
 
 const RoomChartCard: React.FC<RoomChartCardProps> = ({

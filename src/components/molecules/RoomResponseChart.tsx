@@ -1,12 +1,11 @@
 import HorizontalAxis, {
     HORIZONTAL_AXIS_HEIGHT,
 } from '@tonefall/components/atoms/HorizontalAxis'
-import type { Size } from '@tonefall/components/atoms/SizedView'
 import VerticalAxis from '@tonefall/components/atoms/VerticalAxis'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { RoomTestResult } from '@tonefall/models/room-test'
-import type { FrequencyAxis } from '@tonefall/types/plots'
+import type { FrequencyAxis, PlotSize } from '@tonefall/types/plots'
 import {
     getAxisFraction,
     getFrequencyTicks,
@@ -33,7 +32,7 @@ const FREQUENCY_UNIT = 'Hz'
 
 type ResponsePoint = RoomTestResult['response'][number]
 
-interface RoomResponseChartProps extends Size {
+interface RoomResponseChartProps extends PlotSize {
     latest: RoomTestResult
     previous?: RoomTestResult
 }

@@ -2,7 +2,6 @@ import HorizontalAxis, {
     HORIZONTAL_AXIS_HEIGHT,
 } from '@tonefall/components/atoms/HorizontalAxis'
 import PlotLabel from '@tonefall/components/atoms/PlotLabel'
-import type { Size } from '@tonefall/components/atoms/SizedView'
 import VerticalAxis from '@tonefall/components/atoms/VerticalAxis'
 import { REVERBERATION_BANDS_HZ } from '@tonefall/dsp/room-test/reverberation-time'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
@@ -10,6 +9,7 @@ import { useTheme } from '@tonefall/hooks/useTheme'
 import type { RoomTestResult } from '@tonefall/models/room-test'
 import { fontFamilies } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
+import type { PlotSize } from '@tonefall/types/plots'
 import { max } from 'd3-array'
 import { scaleLinear } from 'd3-scale'
 import React, { type ReactNode } from 'react'
@@ -25,7 +25,7 @@ const VALUE_ROW_HEIGHT = 18
 const TIME_UNIT = 's'
 const FREQUENCY_UNIT = 'Hz'
 
-interface RoomReverberationChartProps extends Size {
+interface RoomReverberationChartProps extends PlotSize {
     latest: RoomTestResult
     previous?: RoomTestResult
 }

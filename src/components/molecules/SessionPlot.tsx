@@ -1,8 +1,8 @@
 import { HORIZONTAL_AXIS_HEIGHT } from '@tonefall/components/atoms/HorizontalAxis'
-import type { Size } from '@tonefall/components/atoms/SizedView'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { SessionReport } from '@tonefall/services/data/session-report'
+import type { PlotSize } from '@tonefall/types/plots'
 import { scaleTime } from 'd3-scale'
 import React from 'react'
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
@@ -18,7 +18,7 @@ const TICK_SPACING = 80
 const LANE_MARGIN = 8
 
 interface SessionPlotProps {
-    size: Size
+    size: PlotSize
     report: SessionReport
     lanes: MarkLane[]
     cursorTimeMs: number | undefined

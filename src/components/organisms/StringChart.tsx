@@ -3,7 +3,7 @@ import CentsAxis, {
     CENTS_AXIS_WIDTH,
     createCentsScale,
 } from '@tonefall/components/atoms/CentsAxis'
-import SizedView, { type Size } from '@tonefall/components/atoms/SizedView'
+import SizedView from '@tonefall/components/atoms/SizedView'
 import StringLabel from '@tonefall/components/molecules/StringLabel'
 import StringMarker, {
     STRING_MARKER_SIZE,
@@ -11,6 +11,7 @@ import StringMarker, {
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
 import type { GuitarStringReading } from '@tonefall/types/pitch'
+import type { PlotSize } from '@tonefall/types/plots'
 import { getTuningStatus } from '@tonefall/utils/tuning'
 import React, { type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -27,7 +28,7 @@ interface StringChartProps {
 const StringChart: React.FC<StringChartProps> = ({ readings }) => {
     const { colors } = useTheme()
 
-    const renderPlot = ({ width, height }: Size): ReactNode => {
+    const renderPlot = ({ width, height }: PlotSize): ReactNode => {
         const area = {
             left: CENTS_AXIS_WIDTH,
             top: TOP_MARGIN,

@@ -1,7 +1,7 @@
 import Card from '@tonefall/components/atoms/Card'
 import Icon from '@tonefall/components/atoms/Icon'
 import NoteSymbol from '@tonefall/components/atoms/NoteSymbol'
-import SizedView, { type Size } from '@tonefall/components/atoms/SizedView'
+import SizedView from '@tonefall/components/atoms/SizedView'
 import TunerNeedle from '@tonefall/components/atoms/TunerNeedle'
 import TunerScale, {
     MAX_SCALE_ANGLE_RAD,
@@ -11,6 +11,7 @@ import type { Tuning } from '@tonefall/engine/tuning-monitor'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { useTuningSummary } from '@tonefall/hooks/useTuningSummary'
 import { TUNING_APPEARANCES } from '@tonefall/theme/tuning-appearance'
+import type { PlotSize } from '@tonefall/types/plots'
 import React, { type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -36,7 +37,7 @@ const TunerDial: React.FC<TunerDialProps> = ({ tuning, needleOffsetCents }) => {
         : colors.track
 
     // The dial spans from the top of the arc down to its centre, where the note ends.
-    const renderDial = ({ width, height }: Size): ReactNode => {
+    const renderDial = ({ width, height }: PlotSize): ReactNode => {
         const radius = Math.min(
             (width / 2 - SCALE_MARGIN) / Math.sin(MAX_SCALE_ANGLE_RAD),
             height - SCALE_MARGIN,
