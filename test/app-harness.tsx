@@ -105,7 +105,7 @@ export async function runAccessibilityAction(
 export async function adjustSlider(name: string | RegExp, stepCount: number) {
     for (let step = 0; step < Math.abs(stepCount); step++) {
         await runAccessibilityAction(
-            'slider',
+            'adjustable',
             name,
             stepCount > 0 ? 'increment' : 'decrement',
         )

@@ -50,7 +50,7 @@ async function typeValue(label, text) {
 
 async function moveSlider(name, value) {
     const slider = screen
-        .getByRole('slider', { name })
+        .getByRole('adjustable', { name })
         .findByProps({ tapToSeek: true })
     fireEvent(slider, 'valueChange', value)
     await settleApp()
@@ -77,7 +77,7 @@ describe('playback', () => {
         await openGenerator({ volume: 100 })
 
         expect(
-            screen.getByRole('slider', { name: 'Volume' }),
+            screen.getByRole('adjustable', { name: 'Volume' }),
         ).toHaveAccessibilityValue({ text: '100%' })
         expect(services.audioOutput.startCount).toBe(0)
     })

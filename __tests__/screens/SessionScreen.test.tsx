@@ -98,10 +98,10 @@ test('a screen reader moves the cursor and hears the level', async () => {
         splSamples: buildSplSamples(session),
     })
 
-    await runAccessibilityAction('slider', /^Sound level from/, 'increment')
+    await runAccessibilityAction('adjustable', /^Sound level from/, 'increment')
 
     expect(
-        screen.getByRole('slider', { name: /^Sound level from/ }),
+        screen.getByRole('adjustable', { name: /^Sound level from/ }),
     ).toHaveAccessibilityValue({ text: /55\.0 dBA/ })
 })
 

@@ -60,7 +60,7 @@ test('limits the opacity to 10% and above', async () => {
     await adjustSlider('Opacity', -2)
 
     expect(
-        screen.getByRole('slider', { name: 'Opacity' }),
+        screen.getByRole('adjustable', { name: 'Opacity' }),
     ).toHaveAccessibilityValue({ text: '10%' })
 })
 

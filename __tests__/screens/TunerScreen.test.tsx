@@ -169,7 +169,7 @@ describe('reference pitch', () => {
         await openTuner()
         await pressButton(/^Reference pitch/)
         fireEvent(
-            screen.getByRole('slider', { name: 'Reference pitch' }),
+            screen.getByRole('adjustable', { name: 'Reference pitch' }),
             'accessibilityAction',
             {
                 nativeEvent: { actionName: 'increment' },

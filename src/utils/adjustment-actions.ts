@@ -1,6 +1,9 @@
 import type { AccessibilityActionEvent } from 'react-native'
 
-/** The screen-reader actions of an element with the slider role. */
+/**
+ * The screen-reader actions of an element with `accessibilityRole="adjustable"`.
+ * React Native maps `role="slider"` to no iOS trait, so VoiceOver cannot adjust such an element.
+ */
 export const ADJUSTMENT_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
 
 export function getAdjustmentDirection({

@@ -8,7 +8,8 @@ import {
 } from '../../../test/plot-harness'
 import { createSine } from '../../../test/signals/basic-signals'
 
-const getPlot = () => screen.getByRole('slider', { name: /^3D spectrogram/ })
+const getPlot = () =>
+    screen.getByRole('adjustable', { name: /^3D spectrogram/ })
 
 beforeEach(async () => {
     await feedAudio(
@@ -31,7 +32,7 @@ it.each([
 })
 
 it('tilts for a screen reader', () => {
-    performAccessibilityAction('slider', /^3D spectrogram/, 'increment')
+    performAccessibilityAction('adjustable', /^3D spectrogram/, 'increment')
 
     expect(getPlot()).toHaveAccessibilityValue({ text: 'Tilted 55°' })
 })

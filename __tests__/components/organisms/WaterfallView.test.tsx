@@ -27,7 +27,7 @@ import {
 const getPlot = () => screen.getByRole('img', { name: /^Waterfall/ })
 const getPlotSize = () => StyleSheet.flatten(getPlot().props.style)
 const getScrubber = () =>
-    screen.getByRole('slider', { name: 'Position in history' })
+    screen.getByRole('adjustable', { name: 'Position in history' })
 
 /** Places the cursor at the right edge, on a linear Birding axis. */
 function placeCursor(frequencyHz) {
@@ -155,13 +155,17 @@ describe('scrubber', () => {
     })
 
     it('returns to the present when capture resumes', async () => {
-        performAccessibilityAction('slider', 'Position in history', 'decrement')
+        performAccessibilityAction(
+            'adjustable',
+            'Position in history',
+            'decrement',
+        )
 
         await pressButton('Start listening')
         placeCursor(1760)
 
         expect(
-            screen.queryByRole('slider', { name: 'Position in history' }),
+            screen.queryByRole('adjustable', { name: 'Position in history' }),
         ).toBeNull()
         expect(screen.getByLabelText(/^1,760 Hz, 74\.0 dB/)).toBeVisible()
     })

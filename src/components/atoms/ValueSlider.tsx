@@ -53,7 +53,7 @@ const ValueSlider: React.FC<ValueSliderProps> = ({
     return (
         <View
             accessible
-            role="slider"
+            accessibilityRole="adjustable"
             aria-label={label}
             aria-valuetext={valueText}
             aria-disabled={isDisabled}

@@ -75,7 +75,7 @@ const HistoryScrubber: React.FC<HistoryScrubberProps> = ({
         <GestureDetector gesture={dragGesture}>
             <View
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={t('plots.history.label')}
                 aria-valuetext={
                     rewindFrameCount === 0

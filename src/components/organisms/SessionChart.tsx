@@ -79,7 +79,7 @@ const SessionChart: React.FC<SessionChartProps> = ({ report }) => {
         <>
             <SizedView
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={t('session.chart.summary', {
                     start: formatTime(report.startMs),
                     end: formatTime(report.endMs),

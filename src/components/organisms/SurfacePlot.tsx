@@ -120,7 +120,7 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
         <GestureDetector gesture={tiltGesture}>
             <View
                 accessible
-                role="slider"
+                accessibilityRole="adjustable"
                 aria-label={t('plots.surface.summary', {
                     range: formatFrequencyRange(axis),
                     duration: formatDuration(
