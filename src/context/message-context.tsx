@@ -1,6 +1,7 @@
 import AppText from '@tonefall/components/atoms/AppText'
+import { useAnnouncement } from '@tonefall/hooks/useAnnouncement'
 import { darkColors } from '@tonefall/theme/colors'
-import { radii } from '@tonefall/theme/metrics'
+import { MIN_TOUCH_TARGET, radii } from '@tonefall/theme/metrics'
 import React, {
     createContext,
     type PropsWithChildren,
@@ -29,6 +30,7 @@ export const MessageProvider: React.FC<PropsWithChildren> = ({ children }) => {
         action?: MessageAction
     }>({ id: 0, text: '' })
     const [isVisible, setIsVisible] = useState(false)
+    useAnnouncement(isVisible ? message.text : null)
 
     const showMessage = useCallback<ShowMessage>((text, action) => {
         setMessage(({ id }) => ({ id: id + 1, text, action }))
@@ -47,6 +49,7 @@ export const MessageProvider: React.FC<PropsWithChildren> = ({ children }) => {
                     message.action && {
                         ...message.action,
                         textColor: darkColors.accent,
+                        contentStyle: styles.action,
                     }
                 }
                 onDismiss={() => setIsVisible(false)}
@@ -62,5 +65,6 @@ export const MessageProvider: React.FC<PropsWithChildren> = ({ children }) => {
 const styles = StyleSheet.create({
     wrapper: { bottom: TAB_BAR_CLEARANCE, maxWidth: 560, alignSelf: 'center' },
     snackbar: { backgroundColor: '#424242', borderRadius: radii.tile },
+    action: { minHeight: MIN_TOUCH_TARGET },
     text: { color: darkColors.text },
 })

@@ -36,6 +36,8 @@ export interface Formatters {
     formatFileSize(sizeBytes: number): string
     formatTime(date: ConfigType): string
     formatTimeWithSeconds(date: ConfigType): string
+    /** The time of `end`, after its date if `start` is on another day. */
+    formatEndTime(end: ConfigType, start: ConfigType): string
     formatDate(date: ConfigType): string
     /** `Today`, `Yesterday` or the date. */
     formatDay(date: ConfigType): string
@@ -120,6 +122,7 @@ export function createFormatters(
     const timeOptions: Intl.DateTimeFormatOptions = uses24HourClock
         ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
         : { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }
+    const formatTime = createDateFormatter(timeOptions)
     const formatDate = createDateFormatter({
         year: 'numeric',
         month: 'short',
@@ -129,7 +132,11 @@ export function createFormatters(
     return {
         ...createNumberFormatters(locale),
         formatDate,
-        formatTime: createDateFormatter(timeOptions),
+        formatTime,
+        formatEndTime: (end, start) =>
+            dayjs(end).isSame(start, 'day')
+                ? formatTime(end)
+                : `${formatDate(end)}, ${formatTime(end)}`,
         formatTimeWithSeconds: createDateFormatter({
             ...timeOptions,
             second: '2-digit',

@@ -5,6 +5,7 @@ import {
     useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { OverlayProvider } from '@tonefall/context/overlay-context'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
@@ -26,6 +27,12 @@ import TabNavigator from './TabNavigator'
 
 /** The widget's link. A cold start opens the Analyzer without it. */
 const ANALYZER_URL = 'tonefall://analyzer'
+
+const SCREEN_OPTIONS = {
+    headerShown: false,
+    // From iOS 26, a swipe anywhere goes back by default, also one on a slider or a chart.
+    fullScreenGestureEnabled: false,
+}
 
 const Stack = createNativeStackNavigator<RootStackParamList>()
 
@@ -69,42 +76,56 @@ const RootNavigator: React.FC = () => {
             }}
             onReady={showWhatsNewAfterUpdate}
         >
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-                {hasRequestedMicrophone ? (
-                    <>
-                        <Stack.Screen name="Tabs" component={TabNavigator} />
+            <OverlayProvider>
+                <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                    {hasRequestedMicrophone ? (
+                        <>
+                            <Stack.Screen
+                                name="Tabs"
+                                component={TabNavigator}
+                            />
+                            <Stack.Screen
+                                name="Settings"
+                                component={SettingsScreen}
+                            />
+                            <Stack.Screen
+                                name="SoundFilter"
+                                component={SoundFilterScreen}
+                            />
+                            <Stack.Screen
+                                name="Export"
+                                component={ExportScreen}
+                            />
+                            <Stack.Screen
+                                name="Session"
+                                component={SessionScreen}
+                            />
+                            <Stack.Screen
+                                name="RoomTest"
+                                component={RoomTestScreen}
+                            />
+                            <Stack.Screen
+                                name="About"
+                                component={AboutScreen}
+                            />
+                            <Stack.Screen
+                                name="Licenses"
+                                component={LicensesScreen}
+                            />
+                        </>
+                    ) : (
                         <Stack.Screen
-                            name="Settings"
-                            component={SettingsScreen}
+                            name="Welcome"
+                            component={WelcomeScreen}
                         />
-                        <Stack.Screen
-                            name="SoundFilter"
-                            component={SoundFilterScreen}
-                        />
-                        <Stack.Screen name="Export" component={ExportScreen} />
-                        <Stack.Screen
-                            name="Session"
-                            component={SessionScreen}
-                        />
-                        <Stack.Screen
-                            name="RoomTest"
-                            component={RoomTestScreen}
-                        />
-                        <Stack.Screen name="About" component={AboutScreen} />
-                        <Stack.Screen
-                            name="Licenses"
-                            component={LicensesScreen}
-                        />
-                    </>
-                ) : (
-                    <Stack.Screen name="Welcome" component={WelcomeScreen} />
-                )}
-                <Stack.Screen
-                    name="WhatsNew"
-                    component={WhatsNewScreen}
-                    options={{ presentation: 'fullScreenModal' }}
-                />
-            </Stack.Navigator>
+                    )}
+                    <Stack.Screen
+                        name="WhatsNew"
+                        component={WhatsNewScreen}
+                        options={{ presentation: 'fullScreenModal' }}
+                    />
+                </Stack.Navigator>
+            </OverlayProvider>
         </NavigationContainer>
     )
 }

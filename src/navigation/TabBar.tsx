@@ -8,6 +8,7 @@ import { applyOpacity } from '@tonefall/theme/colors'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import type { TabParamList } from '@tonefall/types/navigation'
+import { TAB_LIST_PROPS } from '@tonefall/utils/tab-list-props'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -31,7 +32,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
 
     return (
         <View
-            role="tablist"
+            {...TAB_LIST_PROPS}
             style={[
                 barLayout,
                 {

@@ -10,6 +10,7 @@ const LoadingIndicator: React.FC = () => {
 
     return (
         <ActivityIndicator
+            accessible
             role="progressbar"
             aria-label={t('common.loading')}
             size="large"

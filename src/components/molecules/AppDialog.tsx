@@ -1,12 +1,16 @@
 import AppText from '@tonefall/components/atoms/AppText'
-import { useKeyboardHeight } from '@tonefall/hooks/useKeyboardHeight'
+import { useBottomInset } from '@tonefall/hooks/useBottomInset'
+import { useOverlay } from '@tonefall/hooks/useOverlay'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+const MAX_WIDTH = 440
+const CORNER_RADIUS = 24
 
 interface AppDialogProps extends PropsWithChildren {
     isVisible: boolean
@@ -19,7 +23,7 @@ interface AppDialogProps extends PropsWithChildren {
     isDismissedByBackdrop?: boolean
 }
 
-/** Its children render in a portal, outside the navigation context. */
+/** Its children render in a portal, outside the screen's contexts. */
 const AppDialog: React.FC<AppDialogProps> = ({
     isVisible,
     title,
@@ -31,7 +35,15 @@ const AppDialog: React.FC<AppDialogProps> = ({
     const { t } = useTranslation()
     const { colors } = useTheme()
     const insets = useSafeAreaInsets()
-    const keyboardHeight = useKeyboardHeight()
+    const bottomInset = useBottomInset()
+    const { width, height } = useWindowDimensions()
+    useOverlay(isVisible)
+
+    // On iOS, Paper splits `contentContainerStyle` between two views, which defeats relative sizes in it.
+    const size = {
+        width: Math.min(MAX_WIDTH, width - 2 * spacing.lg),
+        maxHeight: height - insets.top - bottomInset - 2 * spacing.sm,
+    }
 
     return (
         <Portal>
@@ -41,42 +53,46 @@ const AppDialog: React.FC<AppDialogProps> = ({
                 dismissableBackButton
                 onDismiss={onDismiss}
                 overlayAccessibilityLabel={t('common.close')}
-                style={[
-                    styles.container,
-                    { marginBottom: Math.max(keyboardHeight, insets.bottom) },
-                ]}
+                style={[styles.container, { marginBottom: bottomInset }]}
                 contentContainerStyle={[
-                    styles.dialog,
-                    {
-                        backgroundColor: colors.surface,
-                        borderColor: colors.divider,
-                    },
+                    styles.surface,
+                    { backgroundColor: colors.surface },
                 ]}
             >
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.content}
+                <View
+                    style={[
+                        styles.dialog,
+                        size,
+                        { borderColor: colors.divider },
+                    ]}
                 >
-                    <AppText role="heading" variant="heading" color="accent">
-                        {title}
-                    </AppText>
-                    {children}
-                </ScrollView>
-                <View style={styles.actions}>{actions}</View>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        alwaysBounceVertical={false}
+                        style={styles.scrollView}
+                        contentContainerStyle={styles.content}
+                    >
+                        <AppText
+                            role="heading"
+                            variant="heading"
+                            color="accent"
+                        >
+                            {title}
+                        </AppText>
+                        {children}
+                    </ScrollView>
+                    <View style={styles.actions}>{actions}</View>
+                </View>
             </Modal>
         </Portal>
     )
 }
 
 const styles = StyleSheet.create({
-    container: { padding: spacing.lg, alignItems: 'center' },
-    dialog: {
-        width: '100%',
-        maxWidth: 440,
-        maxHeight: '100%',
-        borderRadius: 24,
-        borderWidth: 1,
-    },
+    container: { alignItems: 'center' },
+    surface: { borderRadius: CORNER_RADIUS },
+    dialog: { borderRadius: CORNER_RADIUS, borderWidth: 1, overflow: 'hidden' },
+    scrollView: { flexGrow: 0 },
     content: {
         padding: spacing.xl,
         paddingBottom: spacing.sm,

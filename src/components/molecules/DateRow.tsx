@@ -2,6 +2,7 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { registerDatePickerTranslations } from '@tonefall/i18n/date-picker'
 import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ThemeProvider, useTheme } from 'react-native-paper'
 import { DatePickerModal } from 'react-native-paper-dates'
 
 import LinkRow from './LinkRow'
@@ -22,7 +23,13 @@ const DateRow: React.FC<DateRowProps> = ({ title, date, onChange }) => {
     const { i18n } = useTranslation()
     const { formatDate } = useFormatters()
     const [isPickerOpen, setIsPickerOpen] = useState(false)
+    const theme = useTheme()
     const today = new Date()
+    // The calendar draws its month label in this colour at 70% opacity.
+    const calendarTheme = {
+        ...theme,
+        colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+    }
 
     return (
         <>
@@ -31,24 +38,26 @@ const DateRow: React.FC<DateRowProps> = ({ title, date, onChange }) => {
                 value={formatDate(date)}
                 onPress={() => setIsPickerOpen(true)}
             />
-            <DatePickerModal
-                mode="single"
-                visible={isPickerOpen}
-                locale={i18n.language}
-                label={title}
-                date={date}
-                validRange={{ endDate: today }}
-                endYear={today.getFullYear()}
-                allowEditing={false}
-                startWeekOnMonday={MONDAY_FIRST_LANGUAGES.includes(
-                    i18n.language,
-                )}
-                onDismiss={() => setIsPickerOpen(false)}
-                onConfirm={selection => {
-                    setIsPickerOpen(false)
-                    onChange(selection.date ?? date)
-                }}
-            />
+            <ThemeProvider theme={calendarTheme}>
+                <DatePickerModal
+                    mode="single"
+                    visible={isPickerOpen}
+                    locale={i18n.language}
+                    label={title}
+                    date={date}
+                    validRange={{ endDate: today }}
+                    endYear={today.getFullYear()}
+                    allowEditing={false}
+                    startWeekOnMonday={MONDAY_FIRST_LANGUAGES.includes(
+                        i18n.language,
+                    )}
+                    onDismiss={() => setIsPickerOpen(false)}
+                    onConfirm={selection => {
+                        setIsPickerOpen(false)
+                        onChange(selection.date ?? date)
+                    }}
+                />
+            </ThemeProvider>
         </>
     )
 }

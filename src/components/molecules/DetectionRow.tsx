@@ -55,7 +55,6 @@ const DetectionRow: React.FC<DetectionRowProps> = ({
         <SwipeToDelete
             itemId={detection.id}
             onDelete={() => actions.deleteDetection(detection)}
-
             aria-label={t('log.row.spokenSummary', texts)}
             accessibilityActions={[
                 { name: 'delete', label: t('common.delete') },

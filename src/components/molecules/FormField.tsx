@@ -1,4 +1,4 @@
-import AppText from '@tonefall/components/atoms/AppText'
+import AlertText from '@tonefall/components/atoms/AlertText'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { radii, spacing } from '@tonefall/theme/metrics'
 import React, { type ReactNode } from 'react'
@@ -42,7 +42,7 @@ const FormField = <Values extends FieldValues>({
     style,
     ...inputProps
 }: FormFieldProps<Values>): ReactNode => {
-    const { colors } = useTheme()
+    const { isDark, colors } = useTheme()
     const { field, fieldState } = useController({ control, name, rules })
 
     return (
@@ -57,20 +57,14 @@ const FormField = <Values extends FieldValues>({
                 right={
                     unit === undefined ? null : <TextInput.Affix text={unit} />
                 }
+                keyboardAppearance={isDark ? 'dark' : 'light'}
                 onChangeText={field.onChange}
                 onBlur={field.onBlur}
                 outlineStyle={styles.outline}
                 style={{ backgroundColor: colors.surface }}
             />
-            {fieldState.error && (
-                <AppText
-                    role="alert"
-                    aria-live="polite"
-                    variant="caption"
-                    color="error"
-                >
-                    {fieldState.error.message}
-                </AppText>
+            {fieldState.error?.message && (
+                <AlertText color="error">{fieldState.error.message}</AlertText>
             )}
         </View>
     )

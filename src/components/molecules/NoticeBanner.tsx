@@ -1,4 +1,4 @@
-import AppText from '@tonefall/components/atoms/AppText'
+import AlertText from '@tonefall/components/atoms/AlertText'
 import Icon, { type IconName } from '@tonefall/components/atoms/Icon'
 import OutlinedChip from '@tonefall/components/atoms/OutlinedChip'
 import { useTheme } from '@tonefall/hooks/useTheme'
@@ -41,14 +41,7 @@ const NoticeBanner: React.FC<NoticeBannerProps> = ({
                     size={20}
                     color={isError ? colors.error : colors.secondaryAccent}
                 />
-                <AppText
-                    role="alert"
-                    aria-live="polite"
-                    variant="caption"
-                    style={styles.message}
-                >
-                    {message}
-                </AppText>
+                <AlertText style={styles.message}>{message}</AlertText>
             </View>
             {action && <OutlinedChip {...action} />}
         </View>

@@ -1,13 +1,8 @@
-import { useTheme } from '@tonefall/hooks/useTheme'
-import { radii, spacing } from '@tonefall/theme/metrics'
 import React, { type ReactNode, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Menu } from 'react-native-paper'
+import { View } from 'react-native'
 
+import AppMenu from './AppMenu'
 import OptionRow, { type OptionRowProps } from './OptionRow'
-
-const MENU_WIDTH = 272
 
 export interface Option<Value> extends Omit<
     OptionRowProps,
@@ -33,9 +28,6 @@ const OptionMenu = <Value,>({
     renderAnchor,
     footer,
 }: OptionMenuProps<Value>): ReactNode => {
-    const { t } = useTranslation()
-    const { colors } = useTheme()
-    const windowWidth = useWindowDimensions().width
     const [isOpen, setIsOpen] = useState(false)
 
     const selectValue = (value: Value): void => {
@@ -43,25 +35,13 @@ const OptionMenu = <Value,>({
         onSelect(value)
     }
 
-    const anchor = renderAnchor(() => setIsOpen(true))
-    // Paper aligns a menu with either edge of its anchor, and a narrow window may have room for neither.
-    const centeredPosition = windowWidth < 2 * MENU_WIDTH && {
-        left: (windowWidth - MENU_WIDTH) / 2,
-    }
-
-    if (!isOpen) {
-        return anchor
-    }
     return (
-        <Menu
-            visible
-            anchor={anchor}
-            style={centeredPosition}
+        <AppMenu
+            isOpen={isOpen}
+            anchor={renderAnchor(() => setIsOpen(true))}
             onDismiss={() => setIsOpen(false)}
-            overlayAccessibilityLabel={t('common.close')}
-            contentStyle={[styles.menu, { borderColor: colors.divider }]}
         >
-            <View role="radiogroup" style={styles.options}>
+            <View role="radiogroup">
                 {options.map(({ value, ...option }) => (
                     <OptionRow
                         key={option.label}
@@ -70,15 +50,10 @@ const OptionMenu = <Value,>({
                         onPress={() => selectValue(value)}
                     />
                 ))}
-                {footer}
             </View>
-        </Menu>
+            {footer}
+        </AppMenu>
     )
 }
-
-const styles = StyleSheet.create({
-    menu: { borderRadius: radii.card, borderWidth: 1 },
-    options: { width: MENU_WIDTH, paddingHorizontal: spacing.lg },
-})
 
 export default OptionMenu

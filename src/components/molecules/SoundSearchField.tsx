@@ -17,7 +17,7 @@ const SoundSearchField: React.FC<SoundSearchFieldProps> = ({
     onChange,
 }) => {
     const { t } = useTranslation()
-    const { colors } = useTheme()
+    const { isDark, colors } = useTheme()
     const [isFocused, setIsFocused] = useState(false)
 
     return (
@@ -37,6 +37,7 @@ const SoundSearchField: React.FC<SoundSearchFieldProps> = ({
                 placeholder={t('filter.search')}
                 placeholderTextColor={colors.mutedText}
                 cursorColor={colors.accent}
+                keyboardAppearance={isDark ? 'dark' : 'light'}
                 value={query}
                 onChangeText={onChange}
                 onFocus={() => setIsFocused(true)}

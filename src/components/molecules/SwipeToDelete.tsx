@@ -1,7 +1,12 @@
 import Touchable from '@tonefall/components/atoms/Touchable'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
-import React, { type PropsWithChildren, useLayoutEffect, useRef } from 'react'
+import React, {
+    type PropsWithChildren,
+    useLayoutEffect,
+    useRef,
+    useState,
+} from 'react'
 import { type AccessibilityProps, StyleSheet } from 'react-native'
 import Swipeable, {
     type SwipeableMethods,
@@ -36,6 +41,7 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
     const swipeableRef = useRef<SwipeableMethods>(null)
     // The release that ends a swipe must not also count as a press.
     const isSwipingRef = useRef(false)
+    const [deletionCount, setDeletionCount] = useState(0)
 
     useLayoutEffect(() => {
         swipeableRef.current?.reset()
@@ -50,8 +56,16 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
         isSwipingRef.current = false
     }
 
+    const deleteItem = (): void => {
+        isSwipingRef.current = false
+        setDeletionCount(deletionCount + 1)
+        onDelete()
+    }
+
     return (
         <Swipeable
+            // `reset` leaves an opened row's tap gesture enabled, which would cancel presses on its next item.
+            key={deletionCount}
             ref={swipeableRef}
             rightThreshold={DELETE_DISTANCE}
             overshootRight={false}
@@ -59,7 +73,7 @@ const SwipeToDelete: React.FC<SwipeToDeleteProps> = ({
             renderRightActions={renderDeleteAction}
             onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
             onSwipeableClose={() => (isSwipingRef.current = false)}
-            onSwipeableOpen={onDelete}
+            onSwipeableOpen={deleteItem}
             childrenContainerStyle={{ backgroundColor: colors.surface }}
         >
             <Touchable

@@ -3,6 +3,7 @@ import Touchable from '@tonefall/components/atoms/Touchable'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
+import { TAB_LIST_PROPS } from '@tonefall/utils/tab-list-props'
 import React, { type ReactNode, useEffect, useRef, useState } from 'react'
 import { type LayoutRectangle, ScrollView, StyleSheet } from 'react-native'
 import Animated, {
@@ -29,12 +30,15 @@ const UnderlinedTabBar = <Key extends string>({
     const [tabLayouts, setTabLayouts] = useState<
         Record<string, LayoutRectangle>
     >({})
+    const [titleWidths, setTitleWidths] = useState<Record<string, number>>({})
     const [barWidth, setBarWidth] = useState(0)
     const { x = 0, width = 0 } = tabLayouts[selectedKey] ?? {}
+    const indicatorWidth = (titleWidths[selectedKey] ?? 0) + spacing.sm
+    const indicatorLeft = x + (width - indicatorWidth) / 2
 
     const indicatorPosition = useAnimatedStyle(() => ({
-        left: withTiming(x, { duration: 180 }),
-        width: withTiming(width, { duration: 180 }),
+        left: withTiming(indicatorLeft, { duration: 180 }),
+        width: withTiming(indicatorWidth, { duration: 180 }),
     }))
 
     useEffect(() => {
@@ -47,7 +51,7 @@ const UnderlinedTabBar = <Key extends string>({
     return (
         <ScrollView
             ref={scrollView}
-            role="tablist"
+            {...TAB_LIST_PROPS}
             horizontal
             showsHorizontalScrollIndicator={false}
             onLayout={({ nativeEvent }) =>
@@ -76,6 +80,12 @@ const UnderlinedTabBar = <Key extends string>({
                         variant="control"
                         color={key === selectedKey ? 'accent' : 'mutedText'}
                         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                        onLayout={({ nativeEvent: { layout } }) =>
+                            setTitleWidths(widths => ({
+                                ...widths,
+                                [key]: layout.width,
+                            }))
+                        }
                     >
                         {title}
                     </AppText>

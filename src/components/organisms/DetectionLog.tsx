@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import FilledButton from '@tonefall/components/atoms/FilledButton'
+import LoadingIndicator from '@tonefall/components/atoms/LoadingIndicator'
 import StatusMessage from '@tonefall/components/molecules/StatusMessage'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
-import { useTheme } from '@tonefall/hooks/useTheme'
 import type { LogFilter } from '@tonefall/store/detection-log'
 import {
     selectAreDetectionsLoaded,
@@ -11,7 +11,7 @@ import {
 import { MAX_CONTENT_WIDTH } from '@tonefall/theme/metrics'
 import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import DetectionList from './DetectionList'
 import LogFilterBar from './LogFilterBar'
@@ -22,7 +22,6 @@ interface DetectionLogProps {
 
 const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
     const { t } = useTranslation()
-    const { colors } = useTheme()
     const navigation = useNavigation()
     const [filter, setFilter] = useState<LogFilter>({})
     const isLoaded = useAppSelector(selectAreDetectionsLoaded)
@@ -33,15 +32,7 @@ const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
     )
 
     if (!isLoaded) {
-        return (
-            <ActivityIndicator
-                role="progressbar"
-                aria-label={t('common.loading')}
-                size="large"
-                color={colors.accent}
-                style={styles.column}
-            />
-        )
+        return <LoadingIndicator />
     }
     if (chunks.length === 0) {
         return (

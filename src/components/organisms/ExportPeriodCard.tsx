@@ -1,4 +1,4 @@
-import AppText from '@tonefall/components/atoms/AppText'
+import AlertText from '@tonefall/components/atoms/AlertText'
 import ChipGroup from '@tonefall/components/molecules/ChipGroup'
 import DateRow from '@tonefall/components/molecules/DateRow'
 import ListRow from '@tonefall/components/molecules/ListRow'
@@ -28,7 +28,7 @@ const ExportPeriodCard: React.FC<ExportPeriodCardProps> = ({
     session,
 }) => {
     const { t } = useTranslation()
-    const { formatDay, formatTime } = useFormatters()
+    const { formatDay, formatEndTime, formatTime } = useFormatters()
     const rules = { deps: 'lastDay' } as const
     const scope = useController({ control, name: 'scope', rules }).field
     const firstDay = useController({ control, name: 'firstDay', rules }).field
@@ -43,7 +43,7 @@ const ExportPeriodCard: React.FC<ExportPeriodCardProps> = ({
             {
                 day: formatDay(startedAt),
                 startTime: formatTime(startedAt),
-                endTime: endedAt && formatTime(endedAt),
+                endTime: endedAt && formatEndTime(endedAt, startedAt),
             },
         )
 
@@ -91,15 +91,9 @@ const ExportPeriodCard: React.FC<ExportPeriodCardProps> = ({
                         onChange={lastDay.field.onChange}
                     />
                     {lastDay.fieldState.invalid && (
-                        <AppText
-                            role="alert"
-                            aria-live="polite"
-                            variant="caption"
-                            color="error"
-                            style={styles.error}
-                        >
+                        <AlertText color="error" style={styles.error}>
                             {t('export.period.reversed')}
-                        </AppText>
+                        </AlertText>
                     )}
                 </>
             )}

@@ -1,4 +1,6 @@
 import OutlinedChip from '@tonefall/components/atoms/OutlinedChip'
+import TextButton from '@tonefall/components/atoms/TextButton'
+import AppDialog from '@tonefall/components/molecules/AppDialog'
 import { useCategoryName } from '@tonefall/hooks/useCategoryName'
 import type { DetectionChunks } from '@tonefall/store/detection-chunks'
 import type { LogFilter } from '@tonefall/store/detection-log'
@@ -8,7 +10,7 @@ import React, { useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 
-import LoggedSoundDialog from './LoggedSoundDialog'
+import LoggedSoundList from './LoggedSoundList'
 
 interface LogFilterBarProps {
     chunks: DetectionChunks
@@ -37,8 +39,10 @@ const LogFilterBar: React.FC<LogFilterBarProps> = ({
         }
     }, [filter])
 
+    const closeDialog = (): void => setIsDialogOpen(false)
+
     const selectCategory = (categoryId: number): void => {
-        setIsDialogOpen(false)
+        closeDialog()
         onChange({ categoryId })
     }
 
@@ -78,13 +82,19 @@ const LogFilterBar: React.FC<LogFilterBarProps> = ({
                     />
                 ))}
             </ScrollView>
-            {isDialogOpen && (
-                <LoggedSoundDialog
-                    chunks={chunks}
-                    onSelect={selectCategory}
-                    onClose={() => setIsDialogOpen(false)}
-                />
-            )}
+            <AppDialog
+                isVisible={isDialogOpen}
+                title={t('log.filters.chooseSound')}
+                onDismiss={closeDialog}
+                actions={
+                    <TextButton
+                        label={t('common.cancel')}
+                        onPress={closeDialog}
+                    />
+                }
+            >
+                <LoggedSoundList chunks={chunks} onSelect={selectCategory} />
+            </AppDialog>
         </>
     )
 }

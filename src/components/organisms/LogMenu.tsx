@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import IconAction from '@tonefall/components/atoms/IconAction'
 import ActionRow from '@tonefall/components/molecules/ActionRow'
+import AppMenu from '@tonefall/components/molecules/AppMenu'
 import ConfirmationDialog from '@tonefall/components/molecules/ConfirmationDialog'
 import { useAppDispatch } from '@tonefall/hooks/useAppDispatch'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
-import { useTheme } from '@tonefall/hooks/useTheme'
 import {
     clearDetections,
     selectAreDetectionsLoaded,
     selectLatestDetection,
 } from '@tonefall/store/reducers/detections'
-import { radii, spacing } from '@tonefall/theme/metrics'
 import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Menu } from 'react-native-paper'
 
 interface LogMenuProps {
     /** False on the Sessions tab, where "Clear all" would seem to mean the sessions. */
@@ -23,7 +20,6 @@ interface LogMenuProps {
 
 const LogMenu: React.FC<LogMenuProps> = ({ hasClearAll }) => {
     const { t } = useTranslation()
-    const { colors } = useTheme()
     const navigation = useNavigation()
     const dispatch = useAppDispatch()
     const [openOverlay, setOpenOverlay] = useState<
@@ -49,8 +45,9 @@ const LogMenu: React.FC<LogMenuProps> = ({ hasClearAll }) => {
 
     return (
         <>
-            <Menu
-                visible={openOverlay === 'menu'}
+            <AppMenu
+                isInHeader
+                isOpen={openOverlay === 'menu'}
                 anchor={
                     <IconAction
                         icon="dots-vertical"
@@ -58,28 +55,24 @@ const LogMenu: React.FC<LogMenuProps> = ({ hasClearAll }) => {
                         onPress={() => setOpenOverlay('menu')}
                     />
                 }
-                anchorPosition="bottom"
+
                 onDismiss={closeOverlay}
-                overlayAccessibilityLabel={t('common.close')}
-                contentStyle={[styles.menu, { borderColor: colors.divider }]}
             >
-                <View style={styles.commands}>
+                <ActionRow
+                    icon="cog-outline"
+                    label={t('settings.title')}
+                    onPress={openSettings}
+                />
+                {hasClearAll && (
                     <ActionRow
-                        icon="cog-outline"
-                        label={t('settings.title')}
-                        onPress={openSettings}
+                        isDestructive
+                        icon="delete-sweep-outline"
+                        label={t('log.clearAll.action')}
+                        isDisabled={!canClear}
+                        onPress={() => setOpenOverlay('confirmation')}
                     />
-                    {hasClearAll && (
-                        <ActionRow
-                            isDestructive
-                            icon="delete-sweep-outline"
-                            label={t('log.clearAll.action')}
-                            isDisabled={!canClear}
-                            onPress={() => setOpenOverlay('confirmation')}
-                        />
-                    )}
-                </View>
-            </Menu>
+                )}
+            </AppMenu>
             <ConfirmationDialog
                 isDestructive
                 isVisible={openOverlay === 'confirmation'}
@@ -92,10 +85,5 @@ const LogMenu: React.FC<LogMenuProps> = ({ hasClearAll }) => {
         </>
     )
 }
-
-const styles = StyleSheet.create({
-    menu: { borderRadius: radii.card, borderWidth: 1 },
-    commands: { width: 224, paddingHorizontal: spacing.lg },
-})
 
 export default LogMenu

@@ -30,12 +30,17 @@ const SessionReportView: React.FC<SessionReportViewProps> = ({
     note,
 }) => {
     const { t } = useTranslation()
-    const { formatDate, formatDuration, formatSignedNumber, formatTime } =
-        useFormatters()
+    const {
+        formatDate,
+        formatDuration,
+        formatEndTime,
+        formatSignedNumber,
+        formatTime,
+    } = useFormatters()
     const [selectedTab, setSelectedTab] =
         useState<(typeof REPORT_TABS)[number]>('overview')
     const { session, startMs, endMs } = report
-    const period = `${formatDate(startMs)}, ${formatTime(startMs)}–${formatTime(endMs)} · ${formatDuration(session.durationSec)}`
+    const period = `${formatDate(startMs)}, ${formatTime(startMs)}–${formatEndTime(endMs, startMs)} · ${formatDuration(session.durationSec)}`
     const calibration =
         session.calibrationOffsetDb === null
             ? t('session.uncalibrated')

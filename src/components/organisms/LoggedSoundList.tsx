@@ -1,7 +1,5 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import IconBadge from '@tonefall/components/atoms/IconBadge'
-import TextButton from '@tonefall/components/atoms/TextButton'
-import AppDialog from '@tonefall/components/molecules/AppDialog'
 import LinkRow from '@tonefall/components/molecules/LinkRow'
 import SoundSearchField from '@tonefall/components/molecules/SoundSearchField'
 import { useCategoryName } from '@tonefall/hooks/useCategoryName'
@@ -17,17 +15,15 @@ import { View } from 'react-native'
 
 const MAX_ROW_COUNT = 20
 
-interface LoggedSoundDialogProps {
+interface LoggedSoundListProps {
     chunks: DetectionChunks
     onSelect: (categoryId: number) => void
-    onClose: () => void
 }
 
 /** Picks one of the categories in the log, which are listed most frequent first. */
-const LoggedSoundDialog: React.FC<LoggedSoundDialogProps> = ({
+const LoggedSoundList: React.FC<LoggedSoundListProps> = ({
     chunks,
     onSelect,
-    onClose,
 }) => {
     const { t } = useTranslation()
     const { formatNumber } = useFormatters()
@@ -40,14 +36,7 @@ const LoggedSoundDialog: React.FC<LoggedSoundDialogProps> = ({
     const categoryIds = matchingIds.filter(id => counts[id] > 0)
 
     return (
-        <AppDialog
-            isVisible
-            title={t('log.filters.chooseSound')}
-            onDismiss={onClose}
-            actions={
-                <TextButton label={t('common.cancel')} onPress={onClose} />
-            }
-        >
+        <>
             <SoundSearchField query={query} onChange={setQuery} />
             <View>
                 {categoryIds.slice(0, MAX_ROW_COUNT).map(id => (
@@ -70,8 +59,8 @@ const LoggedSoundDialog: React.FC<LoggedSoundDialogProps> = ({
                     {t('log.filters.moreSounds')}
                 </AppText>
             )}
-        </AppDialog>
+        </>
     )
 }
 
-export default LoggedSoundDialog
+export default LoggedSoundList
