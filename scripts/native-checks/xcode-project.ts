@@ -21,6 +21,7 @@ interface ProjectObject {
 type ProjectObjects = Record<string, ProjectObject>
 
 const PROJECT_PATH = 'ios/Tonefall.xcodeproj/project.pbxproj'
+const INFO_PLIST_PATH = 'ios/Tonefall/Info.plist'
 const APP_NAME = 'Tonefall'
 const WIDGET_NAME = 'TonefallWidget'
 const MODEL_PATH = 'assets/model/yamnet.tflite'
@@ -113,8 +114,26 @@ function findEmbeddingErrors(objects: ProjectObjects): string[] {
 function findFontErrors(): string[] {
     return findMissing(
         listFonts().map(fontPath => path.basename(fontPath)),
-        findCaptures(readText('ios/Tonefall/Info.plist'), />(.+\.ttf)</g),
+        findCaptures(readText(INFO_PLIST_PATH), />(.+\.ttf)</g),
     ).map(fileName => `${fileName} is not in UIAppFonts`)
+}
+
+/** UIKit finds the scene delegate by name, so the compiler does not report a mismatch. */
+function findSceneDelegateErrors(): string[] {
+    const [className] = findCaptures(
+        readText(INFO_PLIST_PATH),
+        /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</g,
+    )
+    const delegateNames = listFiles(`ios/${APP_NAME}`, /\.swift$/).flatMap(
+        filePath =>
+            findCaptures(
+                readText(filePath),
+                /class (\w+): .*UIWindowSceneDelegate/g,
+            ),
+    )
+    return delegateNames.includes(className)
+        ? []
+        : [`UISceneDelegateClassName must be one of [${delegateNames}]`]
 }
 
 export function findXcodeProjectErrors(): string[] {
@@ -136,5 +155,6 @@ export function findXcodeProjectErrors(): string[] {
         ...findMembershipErrors(objects, pathsById, WIDGET_NAME),
         ...findEmbeddingErrors(objects),
         ...findFontErrors(),
+        ...findSceneDelegateErrors(),
     ]
 }
