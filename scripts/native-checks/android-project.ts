@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
 import path from 'node:path'
 
+import { dependencies } from '../../package.json'
 import {
     ANDROID_MAIN_DIRECTORY,
     findCaptures,
@@ -12,6 +13,13 @@ import {
 const KOTLIN_DIRECTORY = `${ANDROID_MAIN_DIRECTORY}/java`
 const MANIFEST_PATH = `${ANDROID_MAIN_DIRECTORY}/AndroidManifest.xml`
 const RELEASE_MANIFEST_PATH = 'android/app/src/release/AndroidManifest.xml'
+const REMOVED_PERMISSIONS = [
+    'INTERNET',
+    'ACCESS_NETWORK_STATE',
+    'READ_PHONE_STATE',
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+]
 /** AppCompat's resources. */
 const LIBRARY_RESOURCE_PATTERN = /\/abc_/
 
@@ -69,21 +77,41 @@ function findPackageErrors(): string[] {
 }
 
 function findManifestErrors(): string[] {
-    const errors = findCaptures(readText(MANIFEST_PATH), /name="\.([\w.]+)"/g)
+    return findCaptures(readText(MANIFEST_PATH), /name="\.([\w.]+)"/g)
         .map(
             className =>
                 `${KOTLIN_DIRECTORY}/app/tonefall/${className.replaceAll('.', '/')}.kt`,
         )
         .filter(filePath => !existsSync(filePath))
         .map(filePath => `${filePath} is in the manifest but does not exist`)
-    if (
-        !/permission\.INTERNET"\s+tools:node="remove"/.test(
-            readText(RELEASE_MANIFEST_PATH),
+}
+
+function findPermissionErrors(): string[] {
+    const removedPermissions = findCaptures(
+        readText(RELEASE_MANIFEST_PATH),
+        /permission\.(\w+)"\s+tools:node="remove"/g,
+    )
+    return findMissing(REMOVED_PERMISSIONS, removedPermissions).map(
+        permission => `${RELEASE_MANIFEST_PATH} does not remove ${permission}`,
+    )
+}
+
+/** NaN if the file sets none. */
+function readMinSdkVersion(filePath: string): number {
+    return Number(readText(filePath).match(/minSdkVersion ?= ?(\d+)/)?.[1])
+}
+
+/** The app's value overrides each library's own, so Gradle does not report this conflict. */
+function findMinSdkErrors(): string[] {
+    const appMinSdkVersion = readMinSdkVersion('android/build.gradle')
+    return Object.keys(dependencies)
+        .map(name => `node_modules/${name}/android/gradle.properties`)
+        .filter(filePath => existsSync(filePath))
+        .filter(filePath => readMinSdkVersion(filePath) > appMinSdkVersion)
+        .map(
+            filePath =>
+                `${filePath} needs a minSdkVersion above ${appMinSdkVersion}`,
         )
-    ) {
-        errors.push(`${RELEASE_MANIFEST_PATH} does not remove INTERNET`)
-    }
-    return errors
 }
 
 export function findAndroidProjectErrors(): string[] {
@@ -91,5 +119,7 @@ export function findAndroidProjectErrors(): string[] {
         ...findResourceErrors(),
         ...findPackageErrors(),
         ...findManifestErrors(),
+        ...findPermissionErrors(),
+        ...findMinSdkErrors(),
     ]
 }
