@@ -20,11 +20,13 @@ function createPicker(response) {
     })
     const launchImageLibrary = jest.fn().mockResolvedValue(response)
     const downsample = jest.fn().mockResolvedValue(fromByteArray(pngBytes))
+    const deleteFile = jest.fn().mockResolvedValue(undefined)
     const picker = createNativeImagePicker({
         launchImageLibrary,
         downsampler: { downsample },
+        deleteFile,
     })
-    return { picker, launchImageLibrary, downsample }
+    return { picker, launchImageLibrary, downsample, deleteFile }
 }
 
 test('a 200-megapixel HEIC photo is decoded subsampled and scaled to the grid', async () => {
@@ -70,6 +72,42 @@ test('the name of the temporary copy on iOS is dropped', async () => {
     const image = await createPicker({ assets: [asset] }).picker.pick()
 
     expect(image.fileName).toBe('')
+})
+
+test("the media id from Android's photo picker is dropped", async () => {
+    const asset = { ...PHOTO, fileName: '1000000034.jpg' }
+
+    const image = await createPicker({ assets: [asset] }).picker.pick()
+
+    expect(image.fileName).toBe('')
+})
+
+test('the temporary copy is deleted after it is decoded', async () => {
+    const { picker, downsample, deleteFile } = createPicker({ assets: [PHOTO] })
+
+    await picker.pick()
+
+    expect(deleteFile).toHaveBeenCalledWith(PHOTO.uri)
+    expect(deleteFile.mock.invocationCallOrder[0]).toBeGreaterThan(
+        downsample.mock.invocationCallOrder[0],
+    )
+})
+
+test('the temporary copy of a rejected file is deleted', async () => {
+    const { picker, deleteFile } = createPicker({
+        assets: [{ ...PHOTO, fileSize: 20e6 + 1 }],
+    })
+
+    await expect(picker.pick()).rejects.toMatchObject({ code: 'fileTooLarge' })
+
+    expect(deleteFile).toHaveBeenCalledWith(PHOTO.uri)
+})
+
+test('a failed deletion does not fail the import', async () => {
+    const { picker, deleteFile } = createPicker({ assets: [PHOTO] })
+    deleteFile.mockRejectedValue(new Error('Failed to unlink'))
+
+    await expect(picker.pick()).resolves.toMatchObject({ height: 128 })
 })
 
 test.each([

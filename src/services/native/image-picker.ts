@@ -1,5 +1,5 @@
 import * as skiaModule from '@shopify/react-native-skia'
-import type { ImagePicker } from '@tonefall/types/image-picker'
+import type { ImagePicker, PickedImage } from '@tonefall/types/image-picker'
 import { decodeImageFile } from '@tonefall/utils/art-rasterization'
 import { DeviceError } from '@tonefall/utils/device-error'
 import {
@@ -26,6 +26,9 @@ const PICKER_OPTIONS: ImageLibraryOptions = {
     assetRepresentationMode: 'current',
 }
 
+/** Android's photo picker names a file by its media id, such as `1000000034.jpg`. */
+const MEDIA_ID_NAME_PATTERN = /^\d+\.\w+$/
+
 interface NativeImagePickerDependencies {
     launchImageLibrary: (
         options: ImageLibraryOptions,
@@ -35,17 +38,41 @@ interface NativeImagePickerDependencies {
         /** Resolves with a base64 PNG of the upright image. */
         downsample(fileUri: string, maxSidePixels: number): Promise<string>
     }
+    deleteFile: (fileUri: string) => Promise<void>
 }
 
-/** The picker names a file without a known name by a UUID, which means nothing to the user. */
+/** Empty for a generated name: a media id, or the UUID of the copy on iOS. */
 function getOriginalFileName({ fileName = '', uri }: Asset): string {
-    return uri?.endsWith(`/${fileName}`) ? '' : fileName
+    const isGenerated =
+        MEDIA_ID_NAME_PATTERN.test(fileName) || uri?.endsWith(`/${fileName}`)
+    return isGenerated ? '' : fileName
 }
 
 export function createNativeImagePicker({
     launchImageLibrary,
     downsampler,
+    deleteFile,
 }: NativeImagePickerDependencies): ImagePicker {
+    const decodeAsset = async (
+        asset: Asset,
+        uri: string,
+    ): Promise<PickedImage> => {
+        const { fileSize = 0, width = 0, height = 0 } = asset
+        validateImageFileSize(fileSize)
+        validateImageDimensions(width, height)
+        const pngBase64 = await downsampler
+            .downsample(uri, MAX_DECODED_SIDE_PIXELS)
+            .catch((error: unknown) => {
+                throw new DeviceError('unreadableImage', String(error))
+            })
+        return {
+            uri,
+            fileName: getOriginalFileName(asset),
+            sizeBytes: fileSize,
+            ...decodeImageFile(skiaModule, toByteArray(pngBase64)),
+        }
+    }
+
     return {
         async pick() {
             const response = await launchImageLibrary(PICKER_OPTIONS)
@@ -59,19 +86,11 @@ export function createNativeImagePicker({
                     `The picker returned no file: errorCode ${response.errorCode}`,
                 )
             }
-            const { uri, fileSize = 0, width = 0, height = 0 } = asset
-            validateImageFileSize(fileSize)
-            validateImageDimensions(width, height)
-            const pngBase64 = await downsampler
-                .downsample(uri, MAX_DECODED_SIDE_PIXELS)
-                .catch((error: unknown) => {
-                    throw new DeviceError('unreadableImage', String(error))
-                })
-            return {
-                uri,
-                fileName: getOriginalFileName(asset),
-                sizeBytes: fileSize,
-                ...decodeImageFile(skiaModule, toByteArray(pngBase64)),
+            try {
+                return await decodeAsset(asset, asset.uri)
+            } finally {
+                // The library never deletes its full-size copy. If this fails, the system clears it eventually.
+                await deleteFile(asset.uri).catch(() => {})
             }
         },
     }

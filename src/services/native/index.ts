@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
 import * as keepAwakeLibrary from '@sayem314/react-native-keep-awake'
+import { makeImageFromView } from '@shopify/react-native-skia'
 import type { Services } from '@tonefall/types/services'
 import { Platform } from 'react-native'
 import { loadTensorflowModel } from 'react-native-fast-tflite'
@@ -46,9 +47,15 @@ export function createNativeServices(): Services {
         imagePicker: createNativeImagePicker({
             launchImageLibrary,
             downsampler: NativeImageDownsampler,
+            deleteFile: fileAccess.FileSystem.unlink,
         }),
         shareSheet: createShareSheet(Share),
-        screenshotCapturer: createScreenshotCapturer(captureRef, fileStore),
+        screenshotCapturer: createScreenshotCapturer({
+            platform,
+            captureRef,
+            makeImageFromView,
+            fileStore,
+        }),
         microphonePermission: createMicrophonePermission(permissions, platform),
         widgetStore: createWidgetStore(NativeWidgetStore),
         keepAwake: createKeepAwake(keepAwakeLibrary),

@@ -1,9 +1,37 @@
+import type * as Skia from '@shopify/react-native-skia'
 import type { FileLocation } from '@tonefall/types/file-store'
 import type { ScreenshotCapturer } from '@tonefall/types/services'
 import dayjs from 'dayjs'
+import type { PlatformOSType, View } from 'react-native'
 import type * as ViewShot from 'react-native-view-shot'
 
 import type { NativeFileStore } from './file-store'
+
+interface ScreenshotCapturerDependencies {
+    platform: PlatformOSType
+    captureRef: typeof ViewShot.captureRef
+    makeImageFromView: typeof Skia.makeImageFromView
+    fileStore: NativeFileStore
+}
+
+/** On Android `captureRef` paints every Skia canvas last, which hides the labels above a plot. */
+async function capturePngBase64(
+    view: View,
+    { platform, captureRef, makeImageFromView }: ScreenshotCapturerDependencies,
+): Promise<string> {
+    if (platform === 'ios') {
+        return captureRef(view, { format: 'png', result: 'base64' })
+    }
+    const image = await makeImageFromView({ current: view })
+    if (!image) {
+        throw new Error('makeImageFromView returned no image')
+    }
+    try {
+        return image.encodeToBase64()
+    } finally {
+        image.dispose()
+    }
+}
 
 async function deleteScreenshots(fileStore: NativeFileStore): Promise<void> {
     for (const { fileName } of await fileStore.listFiles('cache')) {
@@ -13,23 +41,14 @@ async function deleteScreenshots(fileStore: NativeFileStore): Promise<void> {
     }
 }
 
-/**
- * Writes through `fileStore`, because on Android the library's own temporary
- * file may be in the external cache, which the share provider does not expose.
- * Only the latest screenshot is kept.
- */
+/** Keeps only the latest screenshot. */
 export function createScreenshotCapturer(
-    captureRef: typeof ViewShot.captureRef,
-    fileStore: NativeFileStore,
+    dependencies: ScreenshotCapturerDependencies,
 ): ScreenshotCapturer {
+    const { fileStore } = dependencies
     return {
         async captureView(view) {
-            const base64 = await captureRef(view, {
-                format: 'png',
-                result: 'base64',
-                // An opaque Skia canvas is a SurfaceView.
-                handleGLSurfaceViewOnAndroid: true,
-            })
+            const base64 = await capturePngBase64(view, dependencies)
             const location: FileLocation = {
                 directory: 'cache',
                 fileName: `tonefall-${dayjs().format('YYYY-MM-DD-HHmmss')}.png`,
