@@ -77,7 +77,12 @@ const RootNavigator: React.FC = () => {
             onReady={showWhatsNewAfterUpdate}
         >
             <OverlayProvider>
-                <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+                <Stack.Navigator
+                    screenOptions={{
+                        ...SCREEN_OPTIONS,
+                        statusBarStyle: isDark ? 'light' : 'dark',
+                    }}
+                >
                     {hasRequestedMicrophone ? (
                         <>
                             <Stack.Screen

@@ -2,7 +2,7 @@ import Icon, { type IconName } from '@tonefall/components/atoms/Icon'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
 import { selectSettings } from '@tonefall/store/reducers/settings'
 import React, { type PropsWithChildren, useMemo } from 'react'
-import { StatusBar, useColorScheme } from 'react-native'
+import { useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 
 import { createPaperTheme } from './paper-theme'
@@ -23,9 +23,6 @@ const ThemeProvider: React.FC<PropsWithChildren> = ({ children }) => {
 
     return (
         <ThemeContext value={theme}>
-            <StatusBar
-                barStyle={theme.isDark ? 'light-content' : 'dark-content'}
-            />
             <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
                 {children}
             </PaperProvider>
