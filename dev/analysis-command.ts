@@ -1,4 +1,5 @@
 import type { SoundClassifier } from '@tonefall/types/services'
+import { roundNumber } from '@tonefall/utils/round-number'
 
 import { parseAnalysisArguments, USAGE } from './analysis-arguments'
 import { analyzeAudio } from './audio-analysis'
@@ -11,8 +12,8 @@ interface CommandEnvironment {
     printError: (message: string) => void
 }
 
-function roundNumber(_key: string, value: unknown): unknown {
-    return typeof value === 'number' ? Number(value.toFixed(3)) : value
+function roundJsonValue(_key: string, value: unknown): unknown {
+    return typeof value === 'number' ? roundNumber(value, 3) : value
 }
 
 /** Prints one JSON line per readable file. Resolves with whether every file was readable. */
@@ -44,7 +45,7 @@ export async function runAnalysisCommand(
     for (const filePath of filePaths) {
         try {
             const result = await analyzeFile(filePath)
-            printResult(JSON.stringify({ filePath, ...result }, roundNumber))
+            printResult(JSON.stringify({ filePath, ...result }, roundJsonValue))
         } catch (error) {
             printError(`${filePath}: ${(error as Error).message}`)
             isSuccessful = false

@@ -5,5 +5,7 @@ import type { SkiaModule } from '@tonefall/utils/art-rasterization'
 /** Skia for Node, through the library's headless entry point. */
 export async function loadHeadlessSkia(): Promise<SkiaModule> {
     await LoadSkiaWeb()
-    return { ...headlessSkia, ...headlessSkia.getSkiaExports() }
+    const skiaModule = { ...headlessSkia, ...headlessSkia.getSkiaExports() }
+    // The headless build has its own copy of the type declarations, and their enums are not assignable.
+    return skiaModule as unknown as SkiaModule
 }

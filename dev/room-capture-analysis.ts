@@ -1,8 +1,8 @@
+import { findPeakAmplitude } from '@tonefall/dsp/peak-amplitude'
 import { Resampler } from '@tonefall/dsp/resampler'
 import { REVERBERATION_BANDS_HZ } from '@tonefall/dsp/room-test/reverberation-time'
 import { analyzeRoomCapture } from '@tonefall/engine/room-analysis'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
-import { max } from 'd3-array'
 
 import type { WavAudio } from './wav-file'
 
@@ -17,7 +17,7 @@ interface RoomCaptureAnalysis {
 }
 
 function isClipped(samples: Float32Array): boolean {
-    const peak = max(samples, Math.abs) ?? 0
+    const peak = findPeakAmplitude(samples)
     const peakSamples = samples.filter(
         sample => Math.abs(sample) > Math.max(1, peak) - FULL_SCALE_TOLERANCE,
     )

@@ -1,3 +1,5 @@
+import { getSinc } from './windows'
+
 /** A polyline. `x` runs from 0 to 1 across the window; `y` is in full-scale units. */
 export interface OscilloscopeTrace {
     x: number[]
@@ -108,10 +110,6 @@ function createLanczosKernel(factor: number): Float32Array {
     return new Float32Array(factor * tapCount).map((_, index) => {
         const fraction = Math.floor(index / tapCount) / factor
         const distance = (index % tapCount) - (KERNEL_RADIUS - 1) - fraction
-        return computeSinc(distance) * computeSinc(distance / KERNEL_RADIUS)
+        return getSinc(distance) * getSinc(distance / KERNEL_RADIUS)
     })
-}
-
-function computeSinc(value: number): number {
-    return value === 0 ? 1 : Math.sin(Math.PI * value) / (Math.PI * value)
 }

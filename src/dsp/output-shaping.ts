@@ -1,3 +1,5 @@
+import { getRaisedCosine } from './windows'
+
 /** −1 dBFS: the peak at full volume, and the limit of all output. */
 export const MAX_OUTPUT_AMPLITUDE = 10 ** (-1 / 20)
 
@@ -7,8 +9,7 @@ export const RAMP_SAMPLE_COUNT = 480
 /** A raised cosine from exactly 0 to exactly 1. */
 const RAMP_GAINS = Float32Array.from(
     { length: RAMP_SAMPLE_COUNT },
-    (_, index) =>
-        0.5 - 0.5 * Math.cos((Math.PI * index) / (RAMP_SAMPLE_COUNT - 1)),
+    (_, index) => getRaisedCosine(index / (RAMP_SAMPLE_COUNT - 1)),
 )
 
 /** Makes `samples` start as `outgoingSamples` and turn into themselves over one ramp. */

@@ -14,7 +14,7 @@ export function computePercentileLevels(
     if (levelsDbA.length === 0) {
         return null
     }
-    const sortedLevels = new Float64Array(levelsDbA).sort()
+    const sortedLevels = Array.from(new Float64Array(levelsDbA).sort())
     const getExceededLevel = (fraction: number): number =>
         quantileSorted(sortedLevels, 1 - fraction)!
     return {

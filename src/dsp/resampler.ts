@@ -1,5 +1,7 @@
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
 
+import { getSinc } from './windows'
+
 /** Zero crossings on each side of the sinc kernel. */
 const ZERO_CROSSING_COUNT = 20
 /** A multiple of the phase count of every common rate, so that those are exact. */
@@ -33,14 +35,21 @@ export class Resampler {
     /** The next call reuses the result's buffer. */
     resample(samples: Float32Array): Float32Array {
         const { history, output, tapCount } = this
+        const outputRateHz = SAMPLE_RATE_HZ
+        const phasesPerPosition = PHASE_COUNT / outputRateHz
         history.set(samples, this.historyLength)
         this.historyLength += samples.length
 
-        const endPosition = (this.historyLength - tapCount + 1) * SAMPLE_RATE_HZ
+        const endPosition = (this.historyLength - tapCount + 1) * outputRateHz
         let outputCount = 0
         while (this.position < endPosition) {
-            const firstIndex = Math.floor(this.position / SAMPLE_RATE_HZ)
-            const kernel = this.getKernel(this.position % SAMPLE_RATE_HZ)
+            const firstIndex = Math.floor(this.position / outputRateHz)
+            const kernel = this.getKernel(
+                Math.round(
+                    phasesPerPosition *
+                        (this.position - firstIndex * outputRateHz),
+                ),
+            )
             let sum = 0
             for (let tap = 0; tap < tapCount; tap++) {
                 sum += kernel[tap] * history[firstIndex + tap]
@@ -48,7 +57,6 @@ export class Resampler {
             output[outputCount++] = sum
             this.position += this.inputRateHz
         }
-
         const consumedCount = Math.floor(this.position / SAMPLE_RATE_HZ)
         history.copyWithin(0, consumedCount, this.historyLength)
         this.historyLength -= consumedCount
@@ -56,10 +64,7 @@ export class Resampler {
         return output.subarray(0, outputCount)
     }
 
-    private getKernel(fractionalPosition: number): Float64Array {
-        const phase = Math.round(
-            (fractionalPosition * PHASE_COUNT) / SAMPLE_RATE_HZ,
-        )
+    private getKernel(phase: number): Float64Array {
         let kernel = this.kernels.get(phase)
         if (!kernel) {
             kernel = this.createKernel(phase / PHASE_COUNT)
@@ -73,10 +78,9 @@ export class Resampler {
         const halfWidth = this.tapCount / 2
         const kernel = new Float64Array(this.tapCount).map((_, tap) => {
             const distance = tap - (halfWidth - 1) - fraction
-            const sincAngle = Math.PI * this.cutoff * distance
             const windowAngle = (Math.PI * distance) / halfWidth
             return (
-                (distance === 0 ? 1 : Math.sin(sincAngle) / sincAngle) *
+                getSinc(this.cutoff * distance) *
                 (0.42 +
                     0.5 * Math.cos(windowAngle) +
                     0.08 * Math.cos(2 * windowAngle))

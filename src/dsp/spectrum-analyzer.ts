@@ -1,10 +1,9 @@
 import { BIN_COUNT, FFT_SIZE, HOP_SIZE } from '@tonefall/utils/audio-constants'
 import FFT from 'fft.js'
 
-/** The periodic Hann window, whose sum is FFT_SIZE / 2. */
-const HANN_WINDOW = new Float64Array(FFT_SIZE).map(
-    (_, index) => 0.5 - 0.5 * Math.cos((2 * Math.PI * index) / FFT_SIZE),
-)
+import { createHannWindow } from './windows'
+
+const HANN_WINDOW = createHannWindow(FFT_SIZE)
 /** Converts the squared magnitude of a sine's bin to the sine's mean square. */
 const SINE_POWER_SCALE = 2 / (FFT_SIZE / 2) ** 2
 

@@ -4,6 +4,7 @@ import { clamp } from '@tonefall/utils/clamp'
 import type { FrequencyRange } from '@tonefall/utils/frequency-presets'
 
 import { convertPowerToDb } from './decibels'
+import { getSinc } from './windows'
 
 /**
  * The highest local maximum within `range`, interpolated between bins. The
@@ -41,9 +42,7 @@ function interpolatePeak(binPowers: Float32Array, bin: number): SpectrumPeak {
     const center = Math.sqrt(binPowers[bin])
     const upper = Math.sqrt(binPowers[bin + 1])
     const offset = (2 * (upper - lower)) / (lower + 2 * center + upper)
-    const angle = Math.PI * offset
-    const windowGain =
-        offset === 0 ? 1 : Math.sin(angle) / angle / (1 - offset * offset)
+    const windowGain = getSinc(offset) / (1 - offset * offset)
     return {
         frequencyHz: (bin + offset) * BIN_WIDTH_HZ,
         levelDb: convertPowerToDb((center / windowGain) ** 2),

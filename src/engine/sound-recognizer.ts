@@ -1,3 +1,4 @@
+import { findPeakAmplitude } from '@tonefall/dsp/peak-amplitude'
 import type { Detection } from '@tonefall/models/detection'
 import { DEFAULT_SETTINGS } from '@tonefall/models/settings'
 import type { AnalyzerOptions } from '@tonefall/types/analyzer'
@@ -121,14 +122,7 @@ export class SoundRecognizer {
 /** Returns a copy that peaks at `TARGET_PEAK`, or lower where that would exceed `MAX_GAIN`. */
 function normalizePeak(samples: Float32Array): Float32Array {
     const sampleCount = samples.length
-    let peak = 0
-    for (let index = 0; index < sampleCount; index++) {
-        const magnitude = samples[index] < 0 ? -samples[index] : samples[index]
-        if (magnitude > peak) {
-            peak = magnitude
-        }
-    }
-    const gain = Math.min(MAX_GAIN, TARGET_PEAK / peak)
+    const gain = Math.min(MAX_GAIN, TARGET_PEAK / findPeakAmplitude(samples))
     const normalized = new Float32Array(sampleCount)
     for (let index = 0; index < sampleCount; index++) {
         normalized[index] = samples[index] * gain

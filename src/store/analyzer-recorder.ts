@@ -9,6 +9,7 @@ import {
     HOP_DURATION_SEC,
     SPL_SAMPLE_DURATION_SEC,
 } from '@tonefall/utils/audio-constants'
+import { roundNumber } from '@tonefall/utils/round-number'
 
 import { hasDetection } from './detection-chunks'
 import { recordDetection, selectDetectionChunks } from './reducers/detections'
@@ -22,13 +23,10 @@ import type { AppStore } from './store'
 
 /** With the half second that is being measured, a killed process loses less than 5 s. */
 const SAVE_INTERVAL_HOP_COUNT = Math.floor(4 / HOP_DURATION_SEC)
+/** Levels are stored, and therefore exported, to 0.01 dB. */
+const LEVEL_FRACTION_DIGIT_COUNT = 2
 
 export type RecordedEngine = Pick<AnalyzerEngine, 'events' | 'startNewSession'>
-
-/** Levels are stored, and therefore exported, to 0.01 dB. */
-function roundLevel(levelDb: number): number {
-    return Math.round(levelDb * 100) / 100
-}
 
 /** Records the analyzer's detections, sessions, SPL samples and spectrum frames. */
 export class AnalyzerRecorder {
@@ -107,7 +105,7 @@ export class AnalyzerRecorder {
             Date.parse(sample.t) + SPL_SAMPLE_DURATION_SEC * 1000
         this.database.splSamples.append({
             ...sample,
-            dbA: roundLevel(sample.dbA),
+            dbA: roundNumber(sample.dbA, LEVEL_FRACTION_DIGIT_COUNT),
         })
     }
 
@@ -155,7 +153,10 @@ export class AnalyzerRecorder {
             this.lastDetectionIdsByCategory.set(categoryId, id)
             const record = {
                 ...detection,
-                peakDb: roundLevel(detection.peakDb),
+                peakDb: roundNumber(
+                    detection.peakDb,
+                    LEVEL_FRACTION_DIGIT_COUNT,
+                ),
             }
             this.store.dispatch(recordDetection(record))
             this.database.detections.put([record])

@@ -8,7 +8,7 @@ const ENCODING_CHUNK_SIZE_BYTES = 8192
 /** Decodes blocks into one reused buffer. */
 export class PcmBase64Decoder {
     private sampleBits = new Int32Array(0)
-    private samples = new Float32Array(0)
+    private samples: Float32Array = new Float32Array(0)
 
     /** The result is valid until the next call. */
     decode(base64: string): Float32Array {

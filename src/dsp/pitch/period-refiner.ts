@@ -1,3 +1,5 @@
+import { createHannWindow } from '@tonefall/dsp/windows'
+
 const SEGMENT_SIZE = 1024
 const MAX_SHIFT = 1216
 export const REFINEMENT_FRAME_SIZE = SEGMENT_SIZE + MAX_SHIFT
@@ -13,9 +15,7 @@ const MIN_POWER_SHARE = 0.25
 /** A partial below this share of the signal's power is absent. */
 const MIN_PARTIAL_SHARE = 0.001
 
-const HANN_WINDOW = new Float32Array(SEGMENT_SIZE).map(
-    (_, index) => Math.sin((Math.PI * index) / SEGMENT_SIZE) ** 2,
-)
+const HANN_WINDOW = createHannWindow(SEGMENT_SIZE)
 
 /** The Goertzel recurrence: the DFT of `segment` at `phaseStep` radians per sample. */
 function transformAt(

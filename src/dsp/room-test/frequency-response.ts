@@ -1,4 +1,5 @@
 import { convertPowerToDb } from '@tonefall/dsp/decibels'
+import { applyTaper } from '@tonefall/dsp/windows'
 import type { RoomTestResult } from '@tonefall/models/room-test'
 import {
     ONE_PASCAL_LEVEL_DB,
@@ -9,7 +10,6 @@ import { range } from 'd3-array'
 import FFT from 'fft.js'
 
 import { SWEEP_AMPLITUDE } from './sweep'
-import { applyTaper } from './taper'
 
 /** 1.4 s, in which a reverberation time of 4 s delivers 99% of its energy. */
 const MAX_WINDOW_SAMPLE_COUNT = 65536

@@ -1,10 +1,9 @@
 import { MAX_OUTPUT_AMPLITUDE } from '@tonefall/dsp/output-shaping'
 import { createToneClip } from '@tonefall/dsp/tone-clip'
+import { applyTaper } from '@tonefall/dsp/windows'
 import type { Tone } from '@tonefall/models/tone'
 import type { AudioClip } from '@tonefall/types/playback'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
-
-import { applyTaper } from './taper'
 
 /** Its peak of −11.5 dBFS leaves the phone's own microphone some headroom. */
 const SWEEP: Tone = {

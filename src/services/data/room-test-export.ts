@@ -1,13 +1,14 @@
 import { REVERBERATION_BANDS_HZ } from '@tonefall/dsp/room-test/reverberation-time'
 import type { RoomTestResult } from '@tonefall/models/room-test'
+import { roundNumber } from '@tonefall/utils/round-number'
 
 import type { CsvTable } from './csv-file'
 
-function roundValue(
+function roundOptionalNumber(
     value: number | null,
     fractionDigitCount: number,
 ): number | null {
-    return value === null ? null : Number(value.toFixed(fractionDigitCount))
+    return value === null ? null : roundNumber(value, fractionDigitCount)
 }
 
 /** One table of responses and one of reverberation times; `measured_at` tells the runs apart. */
@@ -19,8 +20,8 @@ export function createRoomTestTables(results: RoomTestResult[]): CsvTable[] {
             rows: results.flatMap(({ measuredAt, response }) =>
                 response.map(({ frequencyHz, levelDb }) => [
                     measuredAt,
-                    roundValue(frequencyHz, 1),
-                    roundValue(levelDb, 1),
+                    roundNumber(frequencyHz, 1),
+                    roundOptionalNumber(levelDb, 1),
                 ]),
             ),
         },
@@ -31,7 +32,7 @@ export function createRoomTestTables(results: RoomTestResult[]): CsvTable[] {
                 REVERBERATION_BANDS_HZ.map((bandHz, bandIndex) => [
                     measuredAt,
                     bandHz,
-                    roundValue(reverberationTimesSec[bandIndex], 2),
+                    roundOptionalNumber(reverberationTimesSec[bandIndex], 2),
                 ]),
             ),
         },

@@ -6,6 +6,7 @@ import {
 import type { SpectrumFrameStore } from '@tonefall/services/local/spectrum-frame-store'
 import { BIN_WIDTH_HZ } from '@tonefall/utils/audio-constants'
 import type { FrequencyRange } from '@tonefall/utils/frequency-presets'
+import { roundNumber } from '@tonefall/utils/round-number'
 
 import type { CsvRow, CsvSource } from './csv-file'
 import type { ExportPeriod } from './export-period'
@@ -95,8 +96,8 @@ export async function createSpectrumSource(
         const time = new Date(startSec * 1000).toISOString()
         return Array.from(powerSums, (powerSum, index) => [
             time,
-            Math.round((firstBinIndex + index) * BIN_WIDTH_HZ * 100) / 100,
-            Math.round(convertPowerToDb(powerSum / frames.length) * 10) / 10,
+            roundNumber((firstBinIndex + index) * BIN_WIDTH_HZ, 2),
+            roundNumber(convertPowerToDb(powerSum / frames.length), 1),
         ])
     }
 
