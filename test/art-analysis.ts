@@ -27,27 +27,19 @@ function getAllBins({ minHz, maxHz }: FrequencyRange): number[] {
     return createRange(Math.ceil(minHz / BIN_WIDTH_HZ), maxHz / BIN_WIDTH_HZ)
 }
 
-export function getRowCenterBins({ minHz, maxHz }: FrequencyRange): number[] {
-    const rowHeightHz = (maxHz - minHz) / ART_ROW_COUNT
-    return createRange(minHz + rowHeightHz / 2, maxHz, rowHeightHz).map(
-        frequencyHz => Math.round(frequencyHz / BIN_WIDTH_HZ),
-    )
-}
-
 /**
  * Pearson's correlation of a spectrogram's linear magnitude with `grid`, over
- * `bins`. `binPowersByColumn` holds the frame aligned with each column.
+ * every bin of `range`. `binPowersByColumn` holds the frame aligned with each column.
  */
 export function correlateWithGrid(
     binPowersByColumn: Float32Array[],
     { columnCount, cells }: ArtGrid,
     range: FrequencyRange,
-    bins: number[] = getAllBins(range),
 ): number {
     const rowHeightHz = (range.maxHz - range.minHz) / ART_ROW_COUNT
     const magnitudes: number[] = []
     const brightnesses: number[] = []
-    for (const bin of bins) {
+    for (const bin of getAllBins(range)) {
         const row =
             Math.ceil((range.maxHz - bin * BIN_WIDTH_HZ) / rowHeightHz) - 1
         for (let column = 0; column < columnCount; column++) {

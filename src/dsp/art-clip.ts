@@ -4,52 +4,75 @@ import {
     type ArtGrid,
     MAX_BRIGHTNESS,
 } from '@tonefall/utils/art-grid'
-import { HOP_SIZE, SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
+import {
+    BIN_COUNT,
+    BIN_WIDTH_HZ,
+    HOP_SIZE,
+} from '@tonefall/utils/audio-constants'
 import type { FrequencyRange } from '@tonefall/utils/frequency-presets'
+import { range as createRange } from 'd3-array'
 import FFT from 'fft.js'
 
-/** Every partial completes whole cycles in one column, so its phase is continuous between columns. */
-const PARTIAL_SPACING_HZ = SAMPLE_RATE_HZ / HOP_SIZE
+import { findPeakAmplitude } from './peak-amplitude'
+import { getRaisedCosine } from './windows'
+
+/**
+ * The partials lie on every second analysis bin. Each then completes whole
+ * cycles in one column, so its phase is continuous between columns.
+ */
+const BINS_PER_PARTIAL = 2
 /**
  * The analysis bin between two partials reads cos(step / 2) of their level, so a
  * small step fills an area evenly. A smaller one would raise the crest factor.
  */
-const PHASE_STEP = Math.PI / 3
+const PHASE_STEP = Math.PI / 4
+/**
+ * A partial's amplitude weights the brightness at its own bin, and one and two
+ * bins away. The weights sum to 1, and are fitted to undo the blur of the
+ * analysis window, which is wider than a row of the Speech and Music presets.
+ */
+const CENTER_WEIGHT = 0.8
+const NEAR_WEIGHT = 0.3
+const FAR_WEIGHT = -0.2
 /** The rms of the loudest column: −20 dBFS. */
 const MAX_COLUMN_RMS = 0.1
 /** −1.4 dBFS. */
 const MAX_PEAK_AMPLITUDE = 0.85
 
 interface Sinusoid {
-    binIndex: number
-    row: number
+    /** The analysis bin. */
+    bin: number
     real: number
     imaginary: number
 }
 
+/** The rows of the analysis bins from `firstBin` on. */
+interface BinRows {
+    firstBin: number
+    rows: number[]
+}
+
+function mapBinsToRows({ minHz, maxHz }: FrequencyRange): BinRows {
+    const firstBin = Math.ceil(minHz / BIN_WIDTH_HZ)
+    const rows = createRange(firstBin, maxHz / BIN_WIDTH_HZ).map(bin => {
+        const fraction = (bin * BIN_WIDTH_HZ - minHz) / (maxHz - minHz)
+        return ART_ROW_COUNT - 1 - Math.floor(fraction * ART_ROW_COUNT)
+    })
+    return { firstBin, rows }
+}
+
 /**
- * Returns one unit phasor per bin of `range`. The phase steps follow the signs
- * of the Rudin–Shapiro sequence, so that the partials sum to noise, not a click.
+ * Returns one unit phasor per partial. The phase steps follow the signs of the
+ * Rudin–Shapiro sequence, so that the partials sum to noise, not a click.
  */
-function createPartials({ minHz, maxHz }: FrequencyRange): Sinusoid[] {
-    const partials: Sinusoid[] = []
+function createPartials({ firstBin, rows }: BinRows): Sinusoid[] {
     let phase = 0
-    for (
-        let binIndex = Math.ceil(minHz / PARTIAL_SPACING_HZ);
-        binIndex * PARTIAL_SPACING_HZ < maxHz;
-        binIndex++
-    ) {
-        const fraction =
-            (binIndex * PARTIAL_SPACING_HZ - minHz) / (maxHz - minHz)
-        phase += getRudinShapiroSign(binIndex) * PHASE_STEP
-        partials.push({
-            binIndex,
-            row: ART_ROW_COUNT - 1 - Math.floor(fraction * ART_ROW_COUNT),
-            real: Math.cos(phase),
-            imaginary: Math.sin(phase),
+    return createRange(firstBin, firstBin + rows.length)
+        .filter(bin => bin % BINS_PER_PARTIAL === 0)
+        .map(bin => {
+            phase += getRudinShapiroSign(bin / BINS_PER_PARTIAL) * PHASE_STEP
+            return { bin, real: Math.cos(phase), imaginary: Math.sin(phase) }
         })
-    }
-    return partials
 }
 
 /** −1 when `index` has an odd number of adjacent pairs of set bits. */
@@ -63,10 +86,10 @@ function getRudinShapiroSign(index: number): number {
 
 function findMaxColumnRms(
     { columnCount, cells }: ArtGrid,
-    partials: Sinusoid[],
+    { rows }: BinRows,
 ): number {
-    const partialCounts = new Uint16Array(ART_ROW_COUNT)
-    partials.forEach(({ row }) => partialCounts[row]++)
+    const partialCounts = new Float32Array(ART_ROW_COUNT)
+    rows.forEach(row => (partialCounts[row] += 1 / BINS_PER_PARTIAL))
     let maxSquareSum = 0
     for (let column = 0; column < columnCount; column++) {
         let squareSum = 0
@@ -79,13 +102,18 @@ function findMaxColumnRms(
     return Math.sqrt(maxSquareSum / 2)
 }
 
+/** A negative result inverts the partial, which cancels the leakage of its neighbour. */
+function sharpenBrightness(brightnesses: Uint8Array, bin: number): number {
+    return (
+        CENTER_WEIGHT * brightnesses[bin] +
+        NEAR_WEIGHT * (brightnesses[bin - 1] + brightnesses[bin + 1]) +
+        FAR_WEIGHT * (brightnesses[bin - 2] + brightnesses[bin + 2])
+    )
+}
+
 /** Scales `samples` down if any exceeds `MAX_PEAK_AMPLITUDE`. */
 function limitPeak(samples: Float32Array): Float32Array {
-    let peak = 0
-    for (let index = 0; index < samples.length; index++) {
-        const magnitude = samples[index] < 0 ? -samples[index] : samples[index]
-        peak = magnitude > peak ? magnitude : peak
-    }
+    const peak = findPeakAmplitude(samples)
     return peak > MAX_PEAK_AMPLITUDE
         ? samples.map(sample => (sample * MAX_PEAK_AMPLITUDE) / peak)
         : samples
@@ -97,15 +125,18 @@ function createColumnSynthesizer(
     range: FrequencyRange,
 ): (column: number) => Float32Array {
     const { columnCount, cells } = grid
-    const partials = createPartials(range)
+    const binRows = mapBinsToRows(range)
+    const { firstBin, rows } = binRows
+    const partials = createPartials(binRows)
     // The lower bound keeps the gain finite for a black grid.
     const maxColumnRms = Math.max(
-        findMaxColumnRms(grid, partials),
+        findMaxColumnRms(grid, binRows),
         1 / MAX_BRIGHTNESS,
     )
     // The factor `HOP_SIZE` cancels the normalization of the inverse transform.
     const gain = (HOP_SIZE * MAX_COLUMN_RMS) / maxColumnRms
     const fft = new FFT(HOP_SIZE)
+    const binBrightnesses = new Uint8Array(BIN_COUNT)
     const spectrum = new Float64Array(2 * HOP_SIZE)
     const analyticSignal = new Float64Array(2 * HOP_SIZE)
 
@@ -114,10 +145,15 @@ function createColumnSynthesizer(
         if (column < 0 || column >= columnCount) {
             return period
         }
-        for (const { binIndex, row, real, imaginary } of partials) {
-            const amplitude = gain * cells[row * columnCount + column]
-            spectrum[2 * binIndex] = amplitude * real
-            spectrum[2 * binIndex + 1] = amplitude * imaginary
+        for (let index = 0; index < rows.length; index++) {
+            binBrightnesses[firstBin + index] =
+                cells[rows[index] * columnCount + column]
+        }
+        for (const { bin, real, imaginary } of partials) {
+            const amplitude = gain * sharpenBrightness(binBrightnesses, bin)
+            const offset = (2 * bin) / BINS_PER_PARTIAL
+            spectrum[offset] = amplitude * real
+            spectrum[offset + 1] = amplitude * imaginary
         }
         fft.inverseTransform(analyticSignal, spectrum)
         for (let index = 0; index < HOP_SIZE; index++) {
@@ -133,8 +169,8 @@ function createColumnSynthesizer(
  */
 export function createArtClip(grid: ArtGrid, range: FrequencyRange): AudioClip {
     const synthesizeColumn = createColumnSynthesizer(grid, range)
-    const fadeIn = new Float32Array(HOP_SIZE).map(
-        (_, index) => 0.5 - 0.5 * Math.cos((Math.PI * index) / HOP_SIZE),
+    const fadeIn = new Float32Array(HOP_SIZE).map((_, index) =>
+        getRaisedCosine(index / HOP_SIZE),
     )
     let loadedColumn = -1
     let previousPeriod = synthesizeColumn(-1)
