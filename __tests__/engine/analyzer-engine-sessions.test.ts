@@ -190,4 +190,19 @@ describe('sessions', () => {
         ])
         expectWithin(noiseSources[0].sharePercent, 75, 0.5)
     })
+
+    it('logs no window that starts within 0.5 s after playback', async () => {
+        const harness = await createStartedEngine({
+            soundClassifier: new ScriptedClassifier([{ Dog: 0.9 }]),
+        })
+        const detections = harness.collectEvents('detection')
+        harness.engine.setPlaybackActive(true)
+        await harness.feed(createSine(1000, { durationSec: 0.9 }))
+
+        harness.engine.setPlaybackActive(false)
+        await harness.feed(createSine(1000, { durationSec: 2 }))
+
+        // Windows start every 0.5 s.
+        expectWithin(getOffsetMs(detections[0].startedAt), 1500, 1)
+    })
 })

@@ -11,6 +11,7 @@ import {
     BUILT_IN_MICROPHONE_ID,
 } from '@tonefall/types/audio-input'
 import type { SoundClassifier } from '@tonefall/types/services'
+import { HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 import EventEmitter from 'eventemitter3'
 
 import { CaptureClock } from './capture-clock'
@@ -32,6 +33,9 @@ const DEFAULT_OPTIONS: AnalyzerOptions = {
     disabledCategoryIds: [],
 }
 
+/** The fade-out, the latency of both devices and the room's echo reach the microphone for about 0.5 s after playback ends. */
+const PLAYBACK_TAIL_HOP_COUNT = Math.ceil(0.5 / HOP_DURATION_SEC)
+
 interface AnalyzerDependencies {
     audioInput: AudioInput
     soundClassifier: SoundClassifier
@@ -41,6 +45,8 @@ interface AnalyzerDependencies {
 /** Runs the microphone's samples through every analysis, hop by hop, and emits the results. */
 export class AnalyzerEngine {
     readonly events = new EventEmitter<AnalyzerEvents>()
+    private readonly audioInput: AudioInput
+    private readonly getTimeMs: () => number
     private readonly capture: CaptureController
     private readonly clock: CaptureClock
     private readonly recognizer: SoundRecognizer
@@ -51,19 +57,20 @@ export class AnalyzerEngine {
     private liveLevels = new LiveLevels()
     private stream: CaptureStream | null = null
     private isPlaybackActive = false
+    private hopCountSincePlayback = Infinity
 
     constructor({
         audioInput,
         soundClassifier,
         getTimeMs = () => Date.now(),
     }: AnalyzerDependencies) {
+        this.audioInput = audioInput
+        this.getTimeMs = getTimeMs
         this.clock = new CaptureClock(getTimeMs)
         this.capture = new CaptureController(audioInput, state =>
             this.handleCaptureState(state),
         )
-        audioInput.events.on('samples', block =>
-            this.handleBlock(block, getTimeMs()),
-        )
+        audioInput.events.on('samples', this.handleBlock, this)
 
         this.recognizer = new SoundRecognizer(soundClassifier)
         this.recognizer.events
@@ -159,6 +166,13 @@ export class AnalyzerEngine {
         return this.recognizer.waitUntilIdle()
     }
 
+    /** Unsubscribes from `audioInput`. Resolves when the microphone is closed and no `classify` call is pending. */
+    async dispose(): Promise<void> {
+        this.audioInput.events.off('samples', this.handleBlock, this)
+        await this.capture.dispose()
+        await this.recognizer.waitUntilIdle()
+    }
+
     private getCalibration(): Calibration {
         const { microphoneId } = this
         const offsetDb = this.options.calibrationOffsetsDb[microphoneId]
@@ -188,6 +202,7 @@ export class AnalyzerEngine {
                 this.analyzeHop(signals),
             )
             this.liveLevels = new LiveLevels()
+            this.hopCountSincePlayback = Infinity
             this.frequencyAnalysis.markGap()
             this.session.markGap()
             this.clock.resume()
@@ -197,8 +212,8 @@ export class AnalyzerEngine {
         this.events.emit('captureState', state)
     }
 
-    private handleBlock(block: Float32Array, arrivalMs: number): void {
-        if (this.stream?.push(block, arrivalMs)) {
+    private handleBlock(block: Float32Array): void {
+        if (this.stream?.push(block, this.getTimeMs())) {
             this.events.emit('draw')
         }
         if (this.stream?.isOverrun()) {
@@ -212,10 +227,14 @@ export class AnalyzerEngine {
         if (this.clock.advanceHop()) {
             this.recognizer.reset()
         }
+        this.hopCountSincePlayback = this.isPlaybackActive
+            ? 0
+            : this.hopCountSincePlayback + 1
         const hop = {
             ...signals,
             endTimeMs: this.clock.getHopEndTimeMs(),
-            isPlaybackActive: this.isPlaybackActive,
+            isPlaybackActive:
+                this.hopCountSincePlayback <= PLAYBACK_TAIL_HOP_COUNT,
         }
 
         liveLevels.addHop(hop, options.frequencyWeighting)

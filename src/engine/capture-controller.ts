@@ -40,6 +40,7 @@ export class CaptureController {
     private openCapture: CaptureState | null = null
     private isRestartNeeded = false
     private isReconciling = false
+    private reconciliation = Promise.resolve()
 
     constructor(
         audioInput: AudioInput,
@@ -49,11 +50,11 @@ export class CaptureController {
         this.onStateChange = onStateChange
         audioInput.events.on('formatChanged', this.handleFormatChange, this)
         audioInput.events.on('interrupted', this.handleInterruption, this)
-        audioInput.events.on('interruptionEnded', () => {
-            if (this.fault?.status === 'interrupted') {
-                this.retry()
-            }
-        })
+        audioInput.events.on(
+            'interruptionEnded',
+            this.handleInterruptionEnd,
+            this,
+        )
     }
 
     getState(): CaptureState {
@@ -101,6 +102,16 @@ export class CaptureController {
         }
     }
 
+    /** Unsubscribes from `audioInput`, and resolves when the microphone is closed. */
+    dispose(): Promise<void> {
+        const { events } = this.audioInput
+        events.off('formatChanged', this.handleFormatChange, this)
+        events.off('interrupted', this.handleInterruption, this)
+        events.off('interruptionEnded', this.handleInterruptionEnd, this)
+        this.setAppActive(false)
+        return this.reconciliation
+    }
+
     private handleFormatChange(format: CaptureFormat): void {
         if (this.openCapture) {
             this.openCapture = { status: 'running', format }
@@ -113,6 +124,12 @@ export class CaptureController {
             this.fault = { status: 'interrupted', reason }
         }
         this.restart()
+    }
+
+    private handleInterruptionEnd(): void {
+        if (this.fault?.status === 'interrupted') {
+            this.retry()
+        }
     }
 
     private isRequested(): boolean {
@@ -131,14 +148,13 @@ export class CaptureController {
     }
 
     private update(): void {
-        void this.reconcile()
+        if (!this.isReconciling) {
+            this.reconciliation = this.reconcile()
+        }
         this.publishState()
     }
 
     private async reconcile(): Promise<void> {
-        if (this.isReconciling) {
-            return
-        }
         this.isReconciling = true
         try {
             for (;;) {

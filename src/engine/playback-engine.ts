@@ -37,10 +37,8 @@ export class PlaybackEngine {
 
     constructor({ audioOutput }: { audioOutput: AudioOutput }) {
         this.audioOutput = audioOutput
-        audioOutput.events.on('completed', () => this.handleCompletion())
-        audioOutput.events.on('interrupted', reason =>
-            this.handleInterruption(reason),
-        )
+        audioOutput.events.on('completed', this.handleCompletion, this)
+        audioOutput.events.on('interrupted', this.handleInterruption, this)
     }
 
     getState(): PlaybackState {
@@ -99,6 +97,17 @@ export class PlaybackEngine {
         } else {
             output.fill(0)
         }
+    }
+
+    /** Fades out what is playing, and unsubscribes from `audioOutput`. */
+    dispose(): void {
+        this.setAppActive(false)
+        this.audioOutput.events.off('completed', this.handleCompletion, this)
+        this.audioOutput.events.off(
+            'interrupted',
+            this.handleInterruption,
+            this,
+        )
     }
 
     private playSource(source: PlaybackSource, owner: PlaybackOwner): void {

@@ -25,6 +25,11 @@ export interface Runtime {
     storage: StorageConnection
 }
 
+/** Resolves when the microphone is closed and every record is written. */
+type StopFunction = () => Promise<void>
+
+const latestStopFunctions = new WeakMap<Services, StopFunction>()
+
 function createRuntime(services: Services): Runtime {
     const store = createStore()
     const analyzerEngine = new AnalyzerEngine(services)
@@ -40,26 +45,25 @@ function createRuntime(services: Services): Runtime {
     }
 }
 
-/** Calls `onReady` once the settings are loaded and applied. Returns the function that stops the runtime. */
-export function startRuntime(
-    services: Services,
+/** Connects the parts once the settings are loaded. Returns the function that stops `runtime`. */
+function connectRuntime(
+    runtime: Runtime,
     onReady: (runtime: Runtime) => void,
-): () => void {
-    const runtime = createRuntime(services)
+): StopFunction {
+    const { analyzerEngine, playbackEngine, services, storage, store } = runtime
     let disconnectFunctions: (() => void)[] = []
     let isStopped = false
 
     Promise.all([
-        services.microphonePermission.getStatus(),
-        runtime.storage.preferencesLoaded,
+        // After a failed check, the first-run screen asks for the permission.
+        services.microphonePermission.getStatus().catch(() => null),
+        storage.preferencesLoaded,
     ]).then(([permissionStatus]) => {
         if (isStopped) {
             return
         }
         if (permissionStatus === 'granted') {
-            runtime.store.dispatch(
-                updateSettings({ hasRequestedMicrophone: true }),
-            )
+            store.dispatch(updateSettings({ hasRequestedMicrophone: true }))
         }
         disconnectFunctions = [
             connectEngines(runtime),
@@ -69,12 +73,44 @@ export function startRuntime(
         onReady(runtime)
     })
 
-    return () => {
+    return async () => {
         isStopped = true
-        runtime.analyzerEngine.setAppActive(false)
-        runtime.playbackEngine.setAppActive(false)
+        playbackEngine.dispose()
+        const analyzerDisposed = analyzerEngine.dispose()
         disconnectFunctions.forEach(disconnect => disconnect())
-        runtime.storage.flush()
-        runtime.storage.disconnect()
+        storage.disconnect()
+        await Promise.all([
+            analyzerDisposed,
+            storage.flush(),
+            storage.collectionsLoaded,
+        ])
     }
+}
+
+/**
+ * Calls `onReady` once the settings are loaded and applied. Returns the function
+ * that stops the runtime.
+ *
+ * Android mounts `App` again with the same `services` when it recreates the
+ * activity, possibly before the old one unmounts. A runtime therefore stops its
+ * predecessor, and is created only when that has released the devices and storage.
+ */
+export function startRuntime(
+    services: Services,
+    onReady: (runtime: Runtime) => void,
+): () => void {
+    const predecessorStopped = latestStopFunctions.get(services)?.()
+    let stopRuntime: StopFunction | undefined
+    let stopped: Promise<void> | undefined
+
+    Promise.resolve(predecessorStopped).then(() => {
+        if (!stopped) {
+            stopRuntime = connectRuntime(createRuntime(services), onReady)
+        }
+    })
+
+    const stopOnce = (): Promise<void> =>
+        (stopped ??= Promise.resolve(stopRuntime?.() ?? predecessorStopped))
+    latestStopFunctions.set(services, stopOnce)
+    return () => void stopOnce()
 }
