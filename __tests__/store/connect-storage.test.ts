@@ -352,6 +352,30 @@ describe('retention', () => {
         },
     )
 
+    it('keeps the longest period in the launches after corrupt settings were replaced', async () => {
+        const detections = [buildAgedDetection(100)]
+        const services = await createStorageServices({ detections })
+        services.storage.values.set(SETTINGS_KEY, '{')
+        await (await launchStore(services)).connection.flush()
+
+        const state = await getRelaunchedState(services)
+
+        expect(selectDetections(state)).toEqual(detections)
+        expect(selectSettings(state).retentionDays).toBe(365)
+    })
+
+    it('keeps a period that was chosen after corrupt settings were replaced', async () => {
+        const services = await createStorageServices()
+        services.storage.values.set(SETTINGS_KEY, '{')
+        const { connection } = await launchStore(services)
+        await connection.applyRetention(7)
+        await connection.flush()
+
+        const state = await getRelaunchedState(services)
+
+        expect(selectSettings(state).retentionDays).toBe(7)
+    })
+
     it('counts what a shorter period would delete, without deleting it', async () => {
         const detections = [20, 8, 6].map(buildAgedDetection)
         const { store, connection } = await launchStore(

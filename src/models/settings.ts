@@ -39,6 +39,7 @@ export const SUPPRESSION_RANGE_DB = { min: 0, max: 40 }
 export const OPACITY_RANGE = { min: 0.1, max: 1 }
 export const MIN_CONFIDENCE_RANGE = { min: 0.1, max: 0.9 }
 export const A4_RANGE_HZ = { min: 415, max: 466 }
+export const MAX_RETENTION_DAYS = 365
 
 function createRangeSchema(range: { min: number; max: number }): z.ZodNumber {
     return z.number().min(range.min).max(range.max)

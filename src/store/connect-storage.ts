@@ -1,5 +1,6 @@
 import type { Detection } from '@tonefall/models/detection'
 import type { SplSample } from '@tonefall/models/session'
+import { MAX_RETENTION_DAYS } from '@tonefall/models/settings'
 import { joinSettings } from '@tonefall/models/settings-field'
 import { deleteOldExports } from '@tonefall/services/data/csv-file'
 import { getRetentionCutoffMs } from '@tonefall/services/data/retention'
@@ -114,6 +115,23 @@ export function connectStorage({
             .catch(ignoreCleanupFailure)
     }
 
+    /** The default `retentionDays` never deletes anything while it may be standing in for a longer stored period. */
+    async function applyLaunchRetention(): Promise<void> {
+        const { settings } = database
+        if (!settings.isIntact) {
+            return
+        }
+        const isPeriodStored = settings
+            .getRecords()
+            .some(({ id }) => id === 'retentionDays')
+        if (settings.hasBackup && !isPeriodStored) {
+            store.dispatch(
+                updateSettings({ retentionDays: MAX_RETENTION_DAYS }),
+            )
+        }
+        await deleteExpiredData()
+    }
+
     async function loadPreferences(): Promise<void> {
         await Promise.all([
             database.settings.load(),
@@ -131,10 +149,7 @@ export function connectStorage({
         ])
         store.dispatch(finishLoadingSessions())
         await database.detections.load()
-        // Otherwise the default `retentionDays` may be standing in for a longer stored period.
-        if (database.settings.isIntact) {
-            await deleteExpiredData()
-        }
+        await applyLaunchRetention()
         store.dispatch(finishLoadingDetections())
     }
 

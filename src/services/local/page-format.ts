@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 const FORMAT_VERSION = 1
 const KEY_PREFIX = 'tonefall:'
+const BACKUP_INFIX = ':backup:'
 
 const versionSchema = z.object({ version: z.int().positive() })
 const pageSchema = z.object({ records: z.custom<unknown[]>(Array.isArray) })
@@ -33,7 +34,17 @@ export function findPageIndexes(
 }
 
 export function createBackupKey(pageKey: string): string {
-    return `${pageKey}:backup:${Date.now()}`
+    return `${pageKey}${BACKUP_INFIX}${Date.now()}`
+}
+
+export function hasBackupKey(
+    collectionName: string,
+    keys: readonly string[],
+): boolean {
+    const firstKey = getPageKey(collectionName, 0)
+    return keys.some(
+        key => key.startsWith(`${firstKey}:`) && key.includes(BACKUP_INFIX),
+    )
 }
 
 export function serializePage(records: readonly unknown[]): string {

@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from '@tonefall/types/services'
 
 import { type CollectionDefinition, Page, type RecordId } from './page'
-import { findPageIndexes } from './page-format'
+import { findPageIndexes, hasBackupKey } from './page-format'
 import { TaskQueue } from './task-queue'
 
 /** Receives the records of one page, without those that have an unsaved change. */
@@ -16,6 +16,9 @@ export type PageListener<Item> = (
  * Nothing is written until every page has been read.
  */
 export class PagedCollection<Item> {
+    /** An earlier launch replaced a damaged page, so records may be missing. */
+    hasBackup = false
+
     /** In ascending order of `index`. */
     private pages: Page<Item>[] = []
     private arePagesListed = false
@@ -123,6 +126,7 @@ export class PagedCollection<Item> {
             pageIndex =>
                 new Page(this.storage, this.definition, pageIndex, true),
         )
+        this.hasBackup = hasBackupKey(this.definition.name, keys)
         this.arePagesListed = true
     }
 
