@@ -6,7 +6,7 @@ import {
     getSwitchedCategoryIds,
 } from '@tonefall/utils/categories'
 
-import { parseNumberOption } from './number-option'
+import { attachNegativeNumbers, parseNumberOption } from './number-option'
 
 export const USAGE = `Usage: npm run -s analyze-audio -- [OPTION...] FILE.wav...
   --calibration-offset-db DB   from -20 to 20; default 0
@@ -24,18 +24,6 @@ interface AnalysisArguments {
     disabledCategoryIds: number[]
     isRoomTest: boolean
     isHelp: boolean
-}
-
-/** `parseArgs` takes the negative number of `--option -5` only in the form `--option=-5`. */
-function attachNegativeNumbers(args: string[]): string[] {
-    const isNegativeValue = (index: number): boolean =>
-        /^-[\d.]/.test(args[index]) && /^--[\w-]+$/.test(args[index - 1])
-    return args.flatMap((arg, index) => {
-        if (isNegativeValue(index)) {
-            return []
-        }
-        return isNegativeValue(index + 1) ? `${arg}=${args[index + 1]}` : arg
-    })
 }
 
 function findSwitchedCategoryIds(name: string): readonly number[] {

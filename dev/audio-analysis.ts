@@ -1,3 +1,5 @@
+import { convertPowerToDb, getCalibrationScale } from '@tonefall/dsp/decibels'
+import { LevelMeter, SEGMENT_DURATION_SEC } from '@tonefall/dsp/level-meter'
 import { computePercentileLevels } from '@tonefall/dsp/percentile-levels'
 import { findSpectrumPeak } from '@tonefall/dsp/spectrum-peak'
 import type { AnalyzerEngine } from '@tonefall/engine/analyzer-engine'
@@ -10,7 +12,7 @@ import { clamp } from '@tonefall/utils/clamp'
 import { PRESET_RANGES } from '@tonefall/utils/frequency-presets'
 import { GUITAR_STRINGS } from '@tonefall/utils/guitar-strings'
 import { findNearestNote } from '@tonefall/utils/notes'
-import { median } from 'd3-array'
+import { median, sum } from 'd3-array'
 
 import {
     createStartedEngine,
@@ -77,7 +79,9 @@ export async function analyzeAudio(
     const pitchReadings = harness.collectEvents('pitch')
     const stringReadings = harness.collectEvents('guitarStrings')
     const bandLevels = harness.collectEvents('bandLevels')
+    const durationSec = audio.samples.length / audio.sampleRateHz
     const binPowerSums = sumSpectra(engine)
+    const getMeanSquare = measureMeanSquare(engine, durationSec)
 
     await harness.feed(audio.samples)
     // These values are read before the padding, whose onset would act as a click.
@@ -95,18 +99,24 @@ export async function analyzeAudio(
                 offsetCents: null,
             })),
     }
-    const durationSec = audio.samples.length / audio.sampleRateHz
     while (levelReadings.length * HOP_DURATION_SEC < durationSec) {
         await harness.feed(PADDING_BLOCK)
     }
 
     const session = engine.getSession()
+    const meanSquare = getMeanSquare()
     const percentiles = computePercentileLevels(
         splSamples.map(({ dbA }) => dbA),
     )
     return {
-        leqDbA: session?.leqDbA ?? null,
-        minDbA: minDbA ?? session?.minDbA ?? null,
+        leqDbA:
+            meanSquare > 0
+                ? convertPowerToDb(
+                      meanSquare * getCalibrationScale(calibrationOffsetDb),
+                  )
+                : null,
+        minDbA:
+            minDbA ?? (session && Math.min(session.minDbA, maxDbA ?? Infinity)),
         maxDbA,
         l10DbA: percentiles?.l10DbA ?? null,
         l90DbA: percentiles?.l90DbA ?? null,
@@ -121,12 +131,35 @@ export async function analyzeAudio(
     }
 }
 
+/**
+ * Returns the getter of the A-weighted mean square of the next `durationSec`.
+ * A session's Leq would omit a file's digital silence and its last, incomplete half second.
+ */
+function measureMeanSquare(
+    engine: AnalyzerEngine,
+    durationSec: number,
+): () => number {
+    const meter = new LevelMeter('A')
+    const segmentCount = Math.floor(durationSec / SEGMENT_DURATION_SEC)
+    let remainingCount = segmentCount
+    let energy = 0
+    engine.events.on('samples', hop => {
+        meter.measureHop(hop)
+        const meanSquares = meter.meanSquares.subarray(0, remainingCount)
+        energy += sum(meanSquares)
+        remainingCount -= meanSquares.length
+    })
+    return () => energy / Math.max(1, segmentCount)
+}
+
 /** Returns an array that accumulates the bin powers of every later frame. */
 function sumSpectra(engine: AnalyzerEngine): Float32Array {
     const binPowerSums = new Float32Array(BIN_COUNT)
-    engine.events.on('spectrum', ({ binPowers }) =>
-        binPowers.forEach((power, bin) => (binPowerSums[bin] += power)),
-    )
+    engine.events.on('spectrum', ({ binPowers }) => {
+        for (let bin = 0; bin < binPowers.length; bin++) {
+            binPowerSums[bin] += binPowers[bin]
+        }
+    })
     return binPowerSums
 }
 

@@ -14,3 +14,15 @@ export function parseNumberOption(
     }
     return value
 }
+
+/** `parseArgs` takes the negative number of `--option -5` only in the form `--option=-5`. */
+export function attachNegativeNumbers(args: string[]): string[] {
+    const isNegativeValue = (index: number): boolean =>
+        /^-[\d.]/.test(args[index]) && /^--[\w-]+$/.test(args[index - 1])
+    return args.flatMap((arg, index) => {
+        if (isNegativeValue(index)) {
+            return []
+        }
+        return isNegativeValue(index + 1) ? `${arg}=${args[index + 1]}` : arg
+    })
+}

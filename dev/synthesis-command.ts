@@ -13,7 +13,7 @@ import type { AudioClip } from '@tonefall/types/playback'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
 import { FREQUENCY_PRESETS } from '@tonefall/utils/frequency-presets'
 
-import { parseNumberOption } from './number-option'
+import { attachNegativeNumbers, parseNumberOption } from './number-option'
 import { renderPlayback } from './render-playback'
 import { writeWavFile } from './wav-file'
 
@@ -71,7 +71,10 @@ const SOURCE_OPTIONS: Record<
 
 /** Runs `synthesize-audio`. Rejects with a printable message for invalid `args`. */
 export async function runSynthesisCommand(args: string[]): Promise<void> {
-    const { values } = parseArgs({ args, options: OPTIONS })
+    const { values } = parseArgs({
+        args: attachNegativeNumbers(args),
+        options: OPTIONS,
+    })
     if (values.help) {
         console.log(USAGE)
         return

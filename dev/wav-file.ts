@@ -23,6 +23,10 @@ interface FormatChunk {
     subformat: number[]
 }
 
+interface DataChunk {
+    samples: Uint8Array
+}
+
 /** Decodes PCM or float WAV data. Several channels are averaged. */
 function decodeWav(bytes: Uint8Array): WavAudio {
     const wav = new WaveFile(bytes)
@@ -39,9 +43,10 @@ function decodeWav(bytes: Uint8Array): WavAudio {
     const samples = new Float32Array(
         Math.floor(interleaved.length / numChannels),
     )
-    interleaved.forEach((sample, index) => {
-        samples[Math.floor(index / numChannels)] += sample / numChannels
-    })
+    for (let index = 0; index < samples.length * numChannels; index++) {
+        samples[Math.floor(index / numChannels)] +=
+            interleaved[index] / numChannels
+    }
     return { samples, sampleRateHz: sampleRate }
 }
 
@@ -51,19 +56,30 @@ function readFullScaleSamples(wav: WaveFile): Float64Array {
         format.audioFormat === EXTENSIBLE_FORMAT
             ? format.subformat[0]
             : format.audioFormat
-    const values = wav.getSamples(true)
-    if (encoding === PCM_FORMAT) {
-        const fullScale = 2 ** (format.bitsPerSample - 1)
-        const zeroValue = format.bitsPerSample === 8 ? fullScale : 0
-        return values.map(value => (value - zeroValue) / fullScale)
+    if (encoding === FLOAT_FORMAT) {
+        return readFloatSamples(wav)
     }
-    if (encoding !== FLOAT_FORMAT) {
+    if (encoding !== PCM_FORMAT) {
         throw new Error(`The encoding ${encoding} is neither PCM nor float`)
     }
-    // wavefile returns the float32 samples of an extensible file as integers.
-    return wav.bitDepth === '32'
-        ? new Float64Array(new Float32Array(new Int32Array(values).buffer))
-        : values
+    const fullScale = 2 ** (format.bitsPerSample - 1)
+    const zeroValue = format.bitsPerSample === 8 ? fullScale : 0
+    return wav.getSamples(true).map(value => (value - zeroValue) / fullScale)
+}
+
+/** wavefile converts floats slowly, and reads those of an extensible file as integers. */
+function readFloatSamples(wav: WaveFile): Float64Array {
+    const { buffer } = new Uint8Array((wav.data as DataChunk).samples)
+    const view = new DataView(buffer)
+    const sampleSizeBytes = (wav.fmt as FormatChunk).bitsPerSample / 8
+    const isLittleEndian = wav.container !== 'RIFX'
+    return new Float64Array(
+        Math.floor(buffer.byteLength / sampleSizeBytes),
+    ).map((_, index) =>
+        sampleSizeBytes === 4
+            ? view.getFloat32(4 * index, isLittleEndian)
+            : view.getFloat64(8 * index, isLittleEndian),
+    )
 }
 
 export function readWavFile(filePath: string): WavAudio {
@@ -82,6 +98,9 @@ export function writeWavFile(
     sampleRateHz: number = SAMPLE_RATE_HZ,
 ): void {
     const wav = new WaveFile()
-    wav.fromScratch(1, sampleRateHz, '32f', samples)
+    wav.fromScratch(1, sampleRateHz, '32f', [])
+    // The bytes are assigned, because wavefile needs a minute to convert ten minutes of floats.
+    const dataChunk = wav.data as DataChunk
+    dataChunk.samples = new Uint8Array(samples.slice().buffer)
     writeFileSync(filePath, wav.toBuffer())
 }

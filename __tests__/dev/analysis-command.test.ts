@@ -63,6 +63,25 @@ describe('analyze-audio', () => {
         expectWithin(result.leqDbA, expectedLeqDbA, 0.02)
     })
 
+    it('counts digital silence and an incomplete half second toward the Leq', async () => {
+        const signal = concatenateSignals(
+            new Float32Array(48000),
+            createSine(1000, { durationSec: 0.25 }),
+        )
+
+        const { result } = await runCommand([writeSignal(signal)])
+
+        expectWithin(result.leqDbA, 74 + 10 * Math.log10(0.25 / 1.25), 0.05)
+    })
+
+    it('reports no minimum above the maximum of a short file', async () => {
+        const { result } = await runCommand([
+            writeSignal(createSine(1000, { durationSec: 0.5 })),
+        ])
+
+        expect(result.minDbA).toBeLessThanOrEqual(result.maxDbA)
+    })
+
     it('reports the extremes and percentiles of two levels', async () => {
         const quietTone = createSine(1000, { durationSec: 2, rms: 0.01 })
 

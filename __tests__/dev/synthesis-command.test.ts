@@ -81,6 +81,7 @@ it.each([
         '--waveform sweep --duration-sec 61',
         '--duration-sec must be a number from 1 to 60',
     ],
+    ['--duration-sec -1', '--duration-sec must be a number from 0.05 to 600'],
     ['--waveform brown', '--waveform must be one of sine, square'],
     ['--image-file a.png --preset wide', '--preset must be one of birding'],
     [
