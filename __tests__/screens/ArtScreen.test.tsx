@@ -144,6 +144,17 @@ describe('the volume warning', () => {
         expect(audioOutput.startCount).toBe(0)
     })
 
+    test('stays on when the checkbox is ticked and the dialog is cancelled', async () => {
+        await openArt()
+        await pressButton('Play')
+        await pressControl('checkbox', "Don't show for this session")
+        await pressButton('Cancel')
+
+        await pressButton('Play')
+
+        expect(screen.getByRole('checkbox')).not.toBeChecked()
+    })
+
     test('opens before every playback', async () => {
         await openArt()
         await startPlayback()
@@ -203,6 +214,30 @@ describe('playback', () => {
         await playFor(services, 0.2)
 
         expect(services.audioOutput.isOpen).toBe(false)
+    })
+
+    test('ends without a pause notice when the picker sends the app to the background', async () => {
+        await openArt()
+        await startPlayback()
+
+        await pressButton('Import image')
+        await changeAppState('background')
+        await changeAppState('active')
+
+        expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen()
+        expect(screen.queryByText('Paused when you left the app.')).toBeNull()
+    })
+
+    test('runs the microphone only meanwhile when the Analyzer is paused', async () => {
+        const { audioInput } = await launchApp()
+        await pressButton('Pause listening')
+        await pressTab('Art')
+
+        await startPlayback()
+        expect(audioInput.openCaptureCount).toBe(1)
+        await pressButton('Stop')
+
+        expect(audioInput.openCaptureCount).toBe(0)
     })
 
     test('works with the microphone denied', async () => {

@@ -12,7 +12,7 @@ const TIME_STEPS_SEC = [
 ]
 /** Fractions of full scale. */
 const AMPLITUDE_STEPS = [0.01, 0.02, 0.05, 0.1, 0.15, 0.25]
-const NOISE_TIME_STEP_SEC = 500e-6
+const NOISE_TIME_STEP_SEC = 200e-6
 const MIN_PERIOD_COUNT = 2.5
 const MAX_PEAK_DIVISION_COUNT = 3.6
 

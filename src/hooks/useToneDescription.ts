@@ -15,7 +15,7 @@ export function useToneDescription(): (tone: Tone) => string {
             return name
         }
         return waveform === 'sweep'
-            ? `${name} · ${formatTrimmedNumber(sweepStartHz)} → ${formatTrimmedNumber(sweepEndHz)} Hz · ${formatTrimmedNumber(sweepSec)} s`
-            : `${name} · ${formatTrimmedNumber(freqHz)} Hz`
+            ? `${name} · ${formatTrimmedNumber(sweepStartHz)} → ${formatTrimmedNumber(sweepEndHz)}\u00a0Hz · ${formatTrimmedNumber(sweepSec)}\u00a0s`
+            : `${name} · ${formatTrimmedNumber(freqHz)}\u00a0Hz`
     }
 }

@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native'
-import FilledButton from '@tonefall/components/atoms/FilledButton'
-import OutlinedButton from '@tonefall/components/atoms/OutlinedButton'
 import ArtImportFailureDialog from '@tonefall/components/molecules/ArtImportFailureDialog'
 import PlaybackNotice from '@tonefall/components/molecules/PlaybackNotice'
 import ScreenLayout from '@tonefall/components/molecules/ScreenLayout'
 import SettingsAction from '@tonefall/components/molecules/SettingsAction'
 import VolumeWarningDialog from '@tonefall/components/molecules/VolumeWarningDialog'
+import ArtButtons from '@tonefall/components/organisms/ArtButtons'
 import ArtControls from '@tonefall/components/organisms/ArtControls'
 import ArtLiveView from '@tonefall/components/organisms/ArtLiveView'
 import ArtPreview from '@tonefall/components/organisms/ArtPreview'
@@ -20,7 +19,7 @@ import { useVolumeWarning } from '@tonefall/hooks/useVolumeWarning'
 import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 const ArtScreen: React.FC = () => {
     const { t } = useTranslation()
@@ -42,24 +41,20 @@ const ArtScreen: React.FC = () => {
         ? styles.livePreviewPane
         : styles.previewPane
 
+    // Android's picker sends the app to the background, which would leave a playback paused.
+    const importImage = (): void => {
+        playback.stop()
+        artImport.importImage()
+    }
+
     const buttons = (
-        <View style={styles.buttons}>
-            <OutlinedButton
-                label={t('art.import')}
-                isDisabled={isPlaying || isImporting}
-                onPress={artImport.importImage}
-                style={styles.button}
-            />
-            <FilledButton
-                label={t(isPlaying ? 'common.stop' : 'common.play')}
-                icon={isPlaying ? 'stop' : 'play'}
-                isDisabled={isImporting}
-                onPress={
-                    isPlaying ? playback.stop : volumeWarning.requestPlayback
-                }
-                style={styles.button}
-            />
-        </View>
+        <ArtButtons
+            isPlaying={isPlaying}
+            isImporting={isImporting}
+            onImport={importImage}
+            onPlay={volumeWarning.requestPlayback}
+            onStop={playback.stop}
+        />
     )
 
     return (
@@ -79,17 +74,25 @@ const ArtScreen: React.FC = () => {
                     />
                     {isLandscape && buttons}
                 </View>
-                <View style={styles.pane}>
+                <View style={[styles.pane, !isLandscape && styles.lowerPane]}>
                     <View style={styles.pane}>
-                        <PlaybackNotice state={playback.state} />
-                        {isPlaying && <CaptureNotice />}
-                        {isLiveViewShown && (
+                        {isLiveViewShown ? (
                             <ArtLiveView columnCount={grid.columnCount} />
+                        ) : (
+                            playback.state.status !== 'idle' && (
+                                <ScrollView
+                                    alwaysBounceVertical={false}
+                                    style={styles.notice}
+                                >
+                                    <PlaybackNotice state={playback.state} />
+                                    {isPlaying && <CaptureNotice />}
+                                </ScrollView>
+                            )
                         )}
                         <ArtControls
                             selection={selection}
                             isHidden={isLiveViewShown}
-                            onImport={artImport.importImage}
+                            onImport={importImage}
                         />
                     </View>
                     {!isLandscape && buttons}
@@ -114,12 +117,13 @@ const styles = StyleSheet.create({
         alignSelf: 'center',
         gap: spacing.sm,
     },
-    previewPane: { height: '36%' },
+    previewPane: { flex: 3 },
     // Gives the preview and the live spectrogram similar proportions.
-    livePreviewPane: { height: '42%' },
+    livePreviewPane: { flex: 4 },
     pane: { flex: 1, gap: spacing.sm, overflow: 'hidden' },
-    buttons: { flexDirection: 'row', gap: spacing.sm },
-    button: { flex: 1 },
+    // On a tablet, the preview takes the remaining height.
+    lowerPane: { flex: 5, maxHeight: 520 },
+    notice: { flexGrow: 0 },
 })
 
 export default ArtScreen

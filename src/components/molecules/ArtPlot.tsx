@@ -72,7 +72,7 @@ const ArtPlot: React.FC<ArtPlotProps> = ({
             label: formatDuration(timeSec),
         }))
     const frequencyTicks = getY
-        .ticks(Math.max(3, height / TICK_SPACING))
+        .ticks(Math.max(4, height / TICK_SPACING))
         .filter(frequencyHz => getY(frequencyHz) > CORNER_MARGIN)
         .map(frequencyHz => ({
             position: getY(frequencyHz),

@@ -3,6 +3,8 @@ import { useTheme } from '@tonefall/hooks/useTheme'
 import React, { type PropsWithChildren } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 
+import PlaybackBar from './PlaybackBar'
+
 interface ScreenFrameProps extends PropsWithChildren {
     /** Lets scrolling content pass under the home indicator; the content then adds the inset itself. */
     isBottomEdgeOpen?: boolean
@@ -27,7 +29,12 @@ const ScreenFrame: React.FC<ScreenFrameProps> = ({
             behavior="padding"
             style={[styles.fill, { backgroundColor: colors.background }]}
         >
-            <View style={[styles.fill, padding]}>{children}</View>
+            <View style={[styles.fill, padding]}>
+                {children}
+                <PlaybackBar
+                    bottomInset={isBottomEdgeOpen ? insets.bottom : 0}
+                />
+            </View>
         </KeyboardAvoidingView>
     )
 }

@@ -14,7 +14,7 @@ import ArtShapeGrid from './ArtShapeGrid'
 
 interface ArtControlsProps {
     selection: ArtSelection
-    /** Hidden controls keep their scroll position and their thumbnails. */
+    /** Hidden controls stay mounted, so that their thumbnails are encoded once. */
     isHidden: boolean
     onImport: () => void
 }

@@ -55,6 +55,7 @@ const ArtImageList: React.FC<ArtImageListProps> = ({
         <>
             {images.length === 0 ? (
                 <Touchable
+                    aria-label={t('art.imagesEmpty')}
                     onPress={onImport}
                     style={[
                         styles.emptyState,

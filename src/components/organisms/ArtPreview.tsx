@@ -1,4 +1,4 @@
-import AppText from '@tonefall/components/atoms/AppText'
+import AlertText from '@tonefall/components/atoms/AlertText'
 import PlotSurface from '@tonefall/components/atoms/PlotSurface'
 import SizedView from '@tonefall/components/atoms/SizedView'
 import ArtPlot from '@tonefall/components/molecules/ArtPlot'
@@ -55,7 +55,7 @@ const ArtPreview: React.FC<ArtPreviewProps> = ({
             {isImporting && (
                 <View style={[StyleSheet.absoluteFill, styles.importOverlay]}>
                     <ActivityIndicator size="large" color={darkColors.accent} />
-                    <AppText aria-live="polite">{t('art.importing')}</AppText>
+                    <AlertText variant="body">{t('art.importing')}</AlertText>
                 </View>
             )}
         </PlotSurface>

@@ -1,5 +1,5 @@
 import ChoiceTile from '@tonefall/components/molecules/ChoiceTile'
-import { spacing } from '@tonefall/theme/metrics'
+import TileGrid from '@tonefall/components/molecules/TileGrid'
 import {
     ART_SHAPES,
     type ArtShape,
@@ -8,7 +8,7 @@ import {
 } from '@tonefall/utils/art-shapes'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 
 const ICON_SIZE = 24
@@ -26,8 +26,9 @@ const ArtShapeGrid: React.FC<ArtShapeGridProps> = ({
     const { t } = useTranslation()
 
     return (
-        <View role="radiogroup" style={styles.grid}>
-            {ART_SHAPES.map(shape => (
+        <TileGrid
+            label={t('art.shapesTitle')}
+            tiles={ART_SHAPES.map(shape => (
                 <ChoiceTile
                     key={shape}
                     label={t(`art.shapes.${shape}`)}
@@ -49,14 +50,12 @@ const ArtShapeGrid: React.FC<ArtShapeGridProps> = ({
                     style={styles.tile}
                 />
             ))}
-        </View>
+        />
     )
 }
 
 const styles = StyleSheet.create({
-    grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-    // Four tiles per row.
-    tile: { flexBasis: '21%', flexGrow: 1 },
+    tile: { flexGrow: 1 },
 })
 
 export default ArtShapeGrid

@@ -3,9 +3,11 @@ import OutlinedButton from '@tonefall/components/atoms/OutlinedButton'
 import TextButton from '@tonefall/components/atoms/TextButton'
 import StatusMessage from '@tonefall/components/molecules/StatusMessage'
 import type { RoomTestFailureReason } from '@tonefall/engine/room-test-runner'
+import { useAnnouncement } from '@tonefall/hooks/useAnnouncement'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 const FAILURE_ICONS: Record<RoomTestFailureReason, IconName> = {
     clipping: 'volume-minus',
@@ -28,27 +30,37 @@ const RoomTestFailure: React.FC<RoomTestFailureProps> = ({
 }) => {
     const { t } = useTranslation()
     const { services } = useRuntime()
+    const title = t(`roomTest.failures.${reason}.title`)
+    useAnnouncement(title)
 
     return (
-        <StatusMessage
-            icon={FAILURE_ICONS[reason]}
-            title={t(`roomTest.failures.${reason}.title`)}
-            message={t(`roomTest.failures.${reason}.message`)}
-        >
-            {reason === 'denied' && (
-                <OutlinedButton
-                    label={t('permission.denied.openSettings')}
-                    onPress={() => services.microphonePermission.openSettings()}
-                />
-            )}
-            {onShowLastResult && (
-                <TextButton
-                    label={t('roomTest.showLastResult')}
-                    onPress={onShowLastResult}
-                />
-            )}
-        </StatusMessage>
+        <View aria-live="polite" style={styles.fill}>
+            <StatusMessage
+                icon={FAILURE_ICONS[reason]}
+                title={title}
+                message={t(`roomTest.failures.${reason}.message`)}
+            >
+                {reason === 'denied' && (
+                    <OutlinedButton
+                        label={t('permission.denied.openSettings')}
+                        onPress={() =>
+                            services.microphonePermission.openSettings()
+                        }
+                    />
+                )}
+                {onShowLastResult && (
+                    <TextButton
+                        label={t('roomTest.showLastResult')}
+                        onPress={onShowLastResult}
+                    />
+                )}
+            </StatusMessage>
+        </View>
     )
 }
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+})
 
 export default RoomTestFailure

@@ -1,3 +1,4 @@
+import AlertText from '@tonefall/components/atoms/AlertText'
 import AppText from '@tonefall/components/atoms/AppText'
 import Card from '@tonefall/components/atoms/Card'
 import Readout from '@tonefall/components/atoms/Readout'
@@ -8,12 +9,16 @@ import {
     VARIATION_RANGE,
 } from '@tonefall/dsp/room-test-figures'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
+import { useScaledWindowWidth } from '@tonefall/hooks/useScaledWindowWidth'
 import type { RoomTestResult } from '@tonefall/models/room-test'
 import { spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
+
+/** Below this scaled window width, the figures are stacked. */
+const MIN_ROW_WIDTH = 280
 
 const FIGURES = [
     {
@@ -45,6 +50,7 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
     const { t } = useTranslation()
     const { formatDay, formatFrequencyRange, formatNumber, formatTime } =
         useFormatters()
+    const isStacked = useScaledWindowWidth() < MIN_ROW_WIDTH
 
     const describeRun = (
         run: 'latest' | 'previous',
@@ -58,10 +64,10 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
 
     return (
         <Card style={styles.card}>
-            <View style={styles.figures}>
+            <View style={isStacked ? styles.stack : styles.row}>
                 {FIGURES.map(
                     ({ name, getValue, range, unit, fractionDigitCount }) => (
-                        <View key={name} style={styles.figure}>
+                        <View key={name} style={!isStacked && styles.column}>
                             <Readout
                                 label={t(`roomTest.figures.${name}`)}
                                 value={formatNumber(
@@ -87,9 +93,7 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
             </View>
             <Divider />
             <View>
-                <AppText variant="caption">
-                    {describeRun('latest', latest)}
-                </AppText>
+                <AlertText>{describeRun('latest', latest)}</AlertText>
                 <AppText variant="caption" color="mutedText">
                     {previous
                         ? describeRun('previous', previous)
@@ -102,8 +106,9 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    figures: { flexDirection: 'row', gap: spacing.md },
-    figure: { flex: 1 },
+    stack: { gap: spacing.md },
+    row: { flexDirection: 'row', gap: spacing.md },
+    column: { flex: 1 },
 })
 
 export default RoomTestFigures

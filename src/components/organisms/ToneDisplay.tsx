@@ -51,7 +51,7 @@ const ToneDisplay: React.FC<ToneDisplayProps> = props => {
 
 const styles = StyleSheet.create({
     display: { flexGrow: 1, gap: spacing.sm },
-    oscilloscope: { flexGrow: 1, minHeight: 160 },
+    oscilloscope: { flexGrow: 1, minHeight: 120 },
     compactOscilloscope: { flexGrow: 1, minHeight: 100 },
     waterfall: { flexGrow: 1, minHeight: 132, borderRadius: radii.card },
 })

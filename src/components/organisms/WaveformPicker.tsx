@@ -3,15 +3,14 @@ import Icon from '@tonefall/components/atoms/Icon'
 import Touchable from '@tonefall/components/atoms/Touchable'
 import WaveformIcon from '@tonefall/components/atoms/WaveformIcon'
 import ChoiceTile from '@tonefall/components/molecules/ChoiceTile'
+import TileGrid from '@tonefall/components/molecules/TileGrid'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { type Tone, type Waveform, WAVEFORMS } from '@tonefall/models/tone'
 import { fontFamilies, MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { radii, spacing } from '@tonefall/theme/metrics'
-import React, { type ReactNode } from 'react'
+import React, { type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-
-const TILES_PER_ROW = 4
+import { StyleSheet } from 'react-native'
 
 interface WaveformPickerProps {
     waveform: Waveform
@@ -19,7 +18,7 @@ interface WaveformPickerProps {
     onOpenRoomTest: () => void
 }
 
-/** The seven waveforms in two rows. The eighth cell opens the room test. */
+/** The seven waveforms, and an eighth tile that opens the room test. */
 const WaveformPicker: React.FC<WaveformPickerProps> = ({
     waveform: selectedWaveform,
     onChange,
@@ -28,7 +27,7 @@ const WaveformPicker: React.FC<WaveformPickerProps> = ({
     const { t } = useTranslation()
     const { colors } = useTheme()
 
-    const renderTile = (waveform: Waveform): ReactNode => (
+    const renderTile = (waveform: Waveform): ReactElement => (
         <ChoiceTile
             key={waveform}
             label={t(`generator.waveforms.${waveform}`)}
@@ -37,50 +36,39 @@ const WaveformPicker: React.FC<WaveformPickerProps> = ({
             )}
             isSelected={waveform === selectedWaveform}
             onPress={() => onChange({ waveform })}
-            style={styles.cell}
+            style={styles.tile}
         />
     )
 
-    return (
-        <View
-            role="radiogroup"
-            aria-label={t('generator.waveform')}
-            style={styles.grid}
+    const roomTestTile = (
+        <Touchable
+            key="roomTest"
+            aria-label={t('generator.roomTest')}
+            onPress={onOpenRoomTest}
+            style={[styles.tile, styles.link, { borderColor: colors.accent }]}
         >
-            <View style={styles.row}>
-                {WAVEFORMS.slice(0, TILES_PER_ROW).map(renderTile)}
-            </View>
-            <View style={styles.row}>
-                {WAVEFORMS.slice(TILES_PER_ROW).map(renderTile)}
-                <Touchable
-                    aria-label={t('generator.roomTest')}
-                    onPress={onOpenRoomTest}
-                    style={[
-                        styles.cell,
-                        styles.link,
-                        { borderColor: colors.accent },
-                    ]}
-                >
-                    <Icon name="home-sound-in-outline" color={colors.accent} />
-                    <AppText
-                        variant="footnote"
-                        color="accent"
-                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-                        style={styles.linkLabel}
-                    >
-                        {t('generator.roomTest')}
-                    </AppText>
-                </Touchable>
-            </View>
-        </View>
+            <Icon name="home-sound-in-outline" color={colors.accent} />
+            <AppText
+                variant="footnote"
+                color="accent"
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                style={styles.linkLabel}
+            >
+                {t('generator.roomTest')}
+            </AppText>
+        </Touchable>
+    )
+
+    return (
+        <TileGrid
+            label={t('generator.waveform')}
+            tiles={[...WAVEFORMS.map(renderTile), roomTestTile]}
+        />
     )
 }
 
 const styles = StyleSheet.create({
-    grid: { gap: spacing.sm },
-    row: { flexDirection: 'row', gap: spacing.sm },
-    cell: { flex: 1 },
-    // The border counts toward the padding of the other cells, so that all are equally wide.
+    tile: { flexGrow: 1 },
     link: {
         alignItems: 'center',
         justifyContent: 'center',
