@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import IconAction from '@tonefall/components/atoms/IconAction'
 import ScreenLayout from '@tonefall/components/molecules/ScreenLayout'
+import SettingsAction from '@tonefall/components/molecules/SettingsAction'
 import UnderlinedTabView from '@tonefall/components/molecules/UnderlinedTabView'
 import DetectionLog from '@tonefall/components/organisms/DetectionLog'
 import LogMenu from '@tonefall/components/organisms/LogMenu'
@@ -36,7 +37,7 @@ const LogScreen: React.FC = () => {
                             })
                         }
                     />
-                    <LogMenu hasClearAll={isDetectionsTab} />
+                    {isDetectionsTab ? <LogMenu /> : <SettingsAction />}
                 </>
             }
         >

@@ -156,7 +156,7 @@ const SessionScreen: React.FC<SessionScreenProps> = ({ navigation, route }) => {
 }
 
 const styles = StyleSheet.create({
-    button: { flex: 1 },
+    button: { flexGrow: 1, flexShrink: 1, minWidth: 136 },
     // The padding frames the shared image; the negative margin cancels it on screen.
     sharedImage: {
         gap: spacing.md,

@@ -3,7 +3,7 @@ import { useBottomInset } from '@tonefall/hooks/useBottomInset'
 import { useOverlay } from '@tonefall/hooks/useOverlay'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
-import React, { type PropsWithChildren, type ReactNode } from 'react'
+import React, { type PropsWithChildren, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
@@ -37,6 +37,9 @@ const AppDialog: React.FC<AppDialogProps> = ({
     const insets = useSafeAreaInsets()
     const bottomInset = useBottomInset()
     const { width, height } = useWindowDimensions()
+    const [contentHeight, setContentHeight] = useState(0)
+    const [viewportHeight, setViewportHeight] = useState(0)
+    const isOverflowing = contentHeight > viewportHeight + 1
     useOverlay(isVisible)
 
     // On iOS, Paper splits `contentContainerStyle` between two views, which defeats relative sizes in it.
@@ -69,6 +72,13 @@ const AppDialog: React.FC<AppDialogProps> = ({
                     <ScrollView
                         keyboardShouldPersistTaps="handled"
                         alwaysBounceVertical={false}
+                        persistentScrollbar
+                        onLayout={({ nativeEvent }) =>
+                            setViewportHeight(nativeEvent.layout.height)
+                        }
+                        onContentSizeChange={(_width, newHeight) =>
+                            setContentHeight(newHeight)
+                        }
                         style={styles.scrollView}
                         contentContainerStyle={styles.content}
                     >
@@ -81,7 +91,14 @@ const AppDialog: React.FC<AppDialogProps> = ({
                         </AppText>
                         {children}
                     </ScrollView>
-                    <View style={styles.actions}>{actions}</View>
+                    <View
+                        style={[
+                            styles.actions,
+                            isOverflowing && { borderColor: colors.divider },
+                        ]}
+                    >
+                        {actions}
+                    </View>
                 </View>
             </Modal>
         </Portal>
@@ -103,8 +120,11 @@ const styles = StyleSheet.create({
         flexWrap: 'wrap',
         justifyContent: 'flex-end',
         gap: spacing.sm,
-        padding: spacing.lg,
+        paddingHorizontal: spacing.lg,
         paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+        borderTopWidth: 1,
+        borderColor: 'transparent',
     },
 })
 

@@ -8,7 +8,7 @@ import type { Detection } from '@tonefall/models/detection'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
-import dayjs from 'dayjs'
+import { getDetectionDurationSec } from '@tonefall/utils/detection-duration'
 import React, { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native'
@@ -34,9 +34,7 @@ const DetectionRow: React.FC<DetectionRowProps> = ({
     const texts = {
         name: getCategoryName(detection.categoryId),
         time: formatTime(detection.startedAt),
-        duration: formatDuration(
-            dayjs(detection.endedAt).diff(detection.startedAt, 'second', true),
-        ),
+        duration: formatDuration(getDetectionDurationSec(detection)),
         level: formatNumber(detection.peakDb),
         confidence: formatPercent(detection.confidence),
     }

@@ -9,7 +9,7 @@ import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader'
 interface ScreenLayoutProps extends PropsWithChildren<ScreenHeaderProps> {
     /** Puts the children in a padded, centred, scrolling column. Otherwise they fill the screen. */
     isScrollable?: boolean
-    /** A row that stays visible below the content. */
+    /** A wrapping row that stays visible below the content. */
     footer?: ReactNode
 }
 
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingBottom: spacing.lg },
     footer: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        rowGap: spacing.sm,
         paddingTop: spacing.sm,
         paddingBottom: spacing.md,
     },

@@ -27,8 +27,14 @@ const SliderRow: React.FC<ComponentProps<typeof ValueSlider>> = ({
 const styles = StyleSheet.create({
     row: { paddingTop: spacing.md },
     disabled: { opacity: DISABLED_OPACITY },
-    heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    label: { flex: 1 },
+    heading: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+    },
+    label: { flexShrink: 1 },
     value: { fontVariant: ['tabular-nums'] },
 })
 

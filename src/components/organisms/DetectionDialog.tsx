@@ -12,7 +12,7 @@ import type { Detection } from '@tonefall/models/detection'
 import { selectDisabledCategoryIds } from '@tonefall/store/reducers/categories'
 import { spacing } from '@tonefall/theme/metrics'
 import { getSwitchedCategoryIds } from '@tonefall/utils/categories'
-import dayjs from 'dayjs'
+import { getDetectionDurationSec } from '@tonefall/utils/detection-duration'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -41,7 +41,7 @@ const DetectionDialog: React.FC<DetectionDialogProps> = ({
         formatTimeWithSeconds,
     } = useFormatters()
     const getCategoryName = useCategoryName()
-    const { categoryId, startedAt, endedAt } = detection
+    const { categoryId, startedAt } = detection
     const isEnabled = !useAppSelector(selectDisabledCategoryIds).includes(
         categoryId,
     )
@@ -65,9 +65,7 @@ const DetectionDialog: React.FC<DetectionDialogProps> = ({
             <View style={[styles.figures, { borderColor: colors.divider }]}>
                 <Readout
                     label={t('log.details.duration')}
-                    value={formatDuration(
-                        dayjs(endedAt).diff(startedAt, 'second', true),
-                    )}
+                    value={formatDuration(getDetectionDurationSec(detection))}
                 />
                 <Readout
                     label={t('log.details.peak')}

@@ -74,7 +74,10 @@ const ExportFooter: React.FC<ExportFooterProps> = ({
     return (
         <View style={styles.footer}>
             <ScrollView
-                style={{ maxHeight: height * MAX_NOTICE_HEIGHT_FRACTION }}
+                style={[
+                    styles.notice,
+                    { maxHeight: height * MAX_NOTICE_HEIGHT_FRACTION },
+                ]}
             >
                 <ExportNotice
                     kind={kind}
@@ -108,10 +111,17 @@ const ExportFooter: React.FC<ExportFooterProps> = ({
 
 const styles = StyleSheet.create({
     footer: { flex: 1, gap: spacing.sm },
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-    progress: { flex: 1, gap: spacing.sm },
-    rowCount: { minWidth: 112 },
-    button: { flex: 1 },
+    notice: { flexGrow: 0 },
+    row: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.lg,
+        rowGap: spacing.sm,
+    },
+    progress: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: spacing.sm },
+    rowCount: { minWidth: 104 },
+    button: { flexGrow: 1, flexShrink: 1 },
 })
 
 export default ExportFooter

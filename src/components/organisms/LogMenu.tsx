@@ -13,12 +13,7 @@ import {
 import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-interface LogMenuProps {
-    /** False on the Sessions tab, where "Clear all" would seem to mean the sessions. */
-    hasClearAll: boolean
-}
-
-const LogMenu: React.FC<LogMenuProps> = ({ hasClearAll }) => {
+const LogMenu: React.FC = () => {
     const { t } = useTranslation()
     const navigation = useNavigation()
     const dispatch = useAppDispatch()
@@ -63,15 +58,13 @@ const LogMenu: React.FC<LogMenuProps> = ({ hasClearAll }) => {
                     label={t('settings.title')}
                     onPress={openSettings}
                 />
-                {hasClearAll && (
-                    <ActionRow
-                        isDestructive
-                        icon="delete-sweep-outline"
-                        label={t('log.clearAll.action')}
-                        isDisabled={!canClear}
-                        onPress={() => setOpenOverlay('confirmation')}
-                    />
-                )}
+                <ActionRow
+                    isDestructive
+                    icon="delete-sweep-outline"
+                    label={t('log.clearAll.action')}
+                    isDisabled={!canClear}
+                    onPress={() => setOpenOverlay('confirmation')}
+                />
             </AppMenu>
             <ConfirmationDialog
                 isDestructive

@@ -7,7 +7,7 @@ import { useCategoryName } from '@tonefall/hooks/useCategoryName'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import type { Detection } from '@tonefall/models/detection'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
-import dayjs from 'dayjs'
+import { getDetectionDurationSec } from '@tonefall/utils/detection-duration'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -29,24 +29,24 @@ const LoudestEventList: React.FC<LoudestEventListProps> = ({ detections }) => {
     }
     return (
         <RowCard>
-            {detections.map(
-                ({ id, categoryId, startedAt, endedAt, peakDb }) => (
-                    <View key={id} accessible>
-                        <ListRow
-                            title={getCategoryName(categoryId)}
-                            description={`${formatTimeWithSeconds(startedAt)} · ${formatDuration(dayjs(endedAt).diff(startedAt, 'second', true))}`}
-                            leading={
-                                <IconBadge icon={getCategoryIcon(categoryId)} />
-                            }
-                            trailing={
-                                <AppText variant="rowTitle" color="accent">
-                                    {`${formatNumber(peakDb, 1)} dBA`}
-                                </AppText>
-                            }
-                        />
-                    </View>
-                ),
-            )}
+            {detections.map(detection => (
+                <View key={detection.id} accessible>
+                    <ListRow
+                        title={getCategoryName(detection.categoryId)}
+                        description={`${formatTimeWithSeconds(detection.startedAt)} · ${formatDuration(getDetectionDurationSec(detection))}`}
+                        leading={
+                            <IconBadge
+                                icon={getCategoryIcon(detection.categoryId)}
+                            />
+                        }
+                        trailing={
+                            <AppText variant="rowTitle" color="accent">
+                                {`${formatNumber(detection.peakDb, 1)} dBA`}
+                            </AppText>
+                        }
+                    />
+                </View>
+            ))}
         </RowCard>
     )
 }

@@ -123,9 +123,9 @@ const SessionChart: React.FC<SessionChartProps> = ({ report }) => {
 const styles = StyleSheet.create({
     plot: { marginTop: spacing.sm },
     cursorText: {
-        paddingHorizontal: spacing.lg,
-        paddingTop: spacing.xs,
-        paddingBottom: spacing.md,
+        marginHorizontal: spacing.lg,
+        marginTop: spacing.xs,
+        marginBottom: spacing.md,
         textAlign: 'center',
     },
 })

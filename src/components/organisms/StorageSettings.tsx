@@ -7,10 +7,11 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { NO_VALUE } from '@tonefall/i18n/formatters'
+import { MAX_RETENTION_DAYS } from '@tonefall/models/settings'
 import React, { useCallback, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-const RETENTION_OPTIONS_DAYS = [1, 7, 30, 90, 365]
+const RETENTION_OPTIONS_DAYS = [1, 7, 30, 90, MAX_RETENTION_DAYS]
 
 interface ShorterRetention {
     days: number
