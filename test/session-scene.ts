@@ -1,4 +1,5 @@
 import { getCategory } from '@tonefall/utils/categories'
+import { roundNumber } from '@tonefall/utils/round-number'
 import dayjs from 'dayjs'
 
 import { detectionFactory } from './factories/detection-factory'
@@ -59,7 +60,7 @@ export function buildStreetSession() {
                         6,
                 ),
         )
-        return 42 + 10 * getRandom() + Math.max(...eventGainsDb)
+        return roundNumber(42 + 10 * getRandom() + Math.max(...eventGainsDb), 1)
     }).filter(
         (_, sampleIndex) =>
             sampleIndex < PAUSE_SAMPLE_RANGE.start ||

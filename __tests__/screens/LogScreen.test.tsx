@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import dayjs from 'dayjs'
+import { AccessibilityInfo } from 'react-native'
 
 import {
     feedAudio,
@@ -159,4 +160,14 @@ describe('the detection log', () => {
 
         expect(getRowNames()).toHaveLength(3)
     })
+})
+
+test('VoiceOver speaks the message of a deletion', async () => {
+    await openLog()
+
+    await runRowAction(/^Dog,/, 'delete')
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+        'Deleted: Dog',
+    )
 })

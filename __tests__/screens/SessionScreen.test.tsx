@@ -67,6 +67,22 @@ test('shows the percentile levels of the stored samples', async () => {
     expect(screen.getByLabelText('L90 45.0')).toBeOnTheScreen()
 })
 
+test('names the end date of a session that spans midnight', async () => {
+    const session = sessionFactory.build({
+        startedAt: new Date(2027, 0, 5, 23, 30).toISOString(),
+        durationSec: 3600,
+    })
+
+    await openSession({
+        sessions: [session],
+        splSamples: buildSplSamples(session),
+    })
+
+    expect(
+        screen.getByText(/^Jan 5, 2027, 23:30–Jan 6, 2027, 00:30/),
+    ).toBeOnTheScreen()
+})
+
 test('shows the calibration in force', async () => {
     await openSession()
 

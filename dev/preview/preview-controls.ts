@@ -15,6 +15,8 @@ export interface PreviewControls {
     interruptCapture(reason: CaptureInterruptionReason): void
     interruptPlayback(reason: PlaybackInterruptionReason): void
     endInterruption(): void
+    /** Makes every later file write fail for lack of space. */
+    fillDisk(): void
     getWidgetContent(): WidgetContent | null
 }
 

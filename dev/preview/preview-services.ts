@@ -147,6 +147,9 @@ export async function createPreview(
         interruptCapture: reason => audioInput.interrupt(reason),
         interruptPlayback: reason => audioOutput.interrupt(reason),
         endInterruption: () => audioInput.endInterruption(),
+        fillDisk() {
+            fileStore.capacityBytes = 0
+        },
         getWidgetContent: () => widgetContent,
     }
     return { services, controls }

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs'
 
 import { detectionFactory } from '../../test/factories/detection-factory'
+import { buildStreetSession } from '../../test/session-scene'
 import { expect, test } from '../preview'
 
 test('export, dark', async ({ page, preview }) => {
@@ -24,6 +25,24 @@ test('export, dark', async ({ page, preview }) => {
     await preview.pressButton('Date range')
     await preview.pressButton(/^First day/)
     await preview.saveScreenshot('export-calendar')
+})
+
+test('export, progress and full disk', async ({ page, preview }) => {
+    await page.clock.install()
+    await preview.open({ source: 'silence', storedData: buildStreetSession() })
+    await preview.pressButton('Export')
+    await preview.getControl('button', 'Export CSV').click({ trial: true })
+
+    // Each block of rows waits for a timer, so a paused clock holds the export.
+    await page.clock.pauseAt(dayjs().add(10, 'minute').toDate())
+    await preview.pressButton('Export CSV')
+    await page.clock.runFor(1)
+    await preview.saveScreenshot('export-progress')
+
+    await preview.control('fillDisk')
+    await page.clock.resume()
+    await expect(page.getByText(/not enough free space/)).toBeVisible()
+    await preview.saveScreenshot('export-disk-full')
 })
 
 test('export, light', async ({ page, preview }) => {

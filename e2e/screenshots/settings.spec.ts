@@ -29,3 +29,15 @@ for (const themeMode of ['dark', 'light'] as const) {
         await preview.saveScreenshot(`licenses-${themeMode}`)
     })
 }
+
+test('recovery', async ({ preview, page }) => {
+    await preview.open({ source: 'silence' })
+    await preview.pressTab('Log')
+    // Without it, the sound filter throws while it builds its search index.
+    await page.evaluate(() =>
+        Reflect.deleteProperty(String.prototype, 'normalize'),
+    )
+    await preview.pressButton('Sound filter')
+    await preview.getControl('button', 'Restart').waitFor()
+    await preview.saveScreenshot('recovery')
+})
