@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
+import { lightColors } from '@tonefall/theme/colors'
 
 import {
     feedAudio,
@@ -59,6 +60,16 @@ test('New session clears the statistics, also while paused', async () => {
     await pressButton('New session')
 
     expect(screen.getByLabelText('Leq —')).toBeOnTheScreen()
+})
+
+test('opens its dialogs in the light theme, although the meter stays dark', async () => {
+    await openMeter({ themeMode: 'light' })
+
+    await pressButton('Calibrate')
+
+    expect(screen.getByTestId('modal-surface')).toHaveStyle({
+        backgroundColor: lightColors.surface,
+    })
 })
 
 describe('calibration', () => {

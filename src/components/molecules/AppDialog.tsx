@@ -1,12 +1,11 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import { useBottomInset } from '@tonefall/hooks/useBottomInset'
 import { useOverlay } from '@tonefall/hooks/useOverlay'
-import { useTheme } from '@tonefall/hooks/useTheme'
 import { spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
+import { Modal, Portal, useTheme as usePaperTheme } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 const MAX_WIDTH = 440
@@ -33,7 +32,8 @@ const AppDialog: React.FC<AppDialogProps> = ({
     children,
 }) => {
     const { t } = useTranslation()
-    const { colors } = useTheme()
+    // Unlike `useTheme`, it keeps the app's palette when the dialog opens from a `PlotSurface`.
+    const { colors } = usePaperTheme()
     const insets = useSafeAreaInsets()
     const bottomInset = useBottomInset()
     const { width, height } = useWindowDimensions()
@@ -66,7 +66,7 @@ const AppDialog: React.FC<AppDialogProps> = ({
                     style={[
                         styles.dialog,
                         size,
-                        { borderColor: colors.divider },
+                        { borderColor: colors.outlineVariant },
                     ]}
                 >
                     <ScrollView
@@ -94,7 +94,9 @@ const AppDialog: React.FC<AppDialogProps> = ({
                     <View
                         style={[
                             styles.actions,
-                            isOverflowing && { borderColor: colors.divider },
+                            isOverflowing && {
+                                borderColor: colors.outlineVariant,
+                            },
                         ]}
                     >
                         {actions}

@@ -16,7 +16,7 @@ import CalibrationDialog from './CalibrationDialog'
 import LevelDial from './LevelDial'
 import LevelHistory from './LevelHistory'
 
-/** Room for the detection chips. */
+/** Keeps the content below the detection chips, also when it scrolls. */
 const TOP_CLEARANCE = 44
 
 interface MeterViewProps {
@@ -43,6 +43,7 @@ const MeterView: React.FC<MeterViewProps> = ({ isVisible }) => {
 
     return (
         <ScrollView
+            style={styles.scrollView}
             contentContainerStyle={[
                 styles.content,
                 isLandscape && styles.columns,
@@ -108,11 +109,8 @@ const MeterView: React.FC<MeterViewProps> = ({ isVisible }) => {
 }
 
 const styles = StyleSheet.create({
-    content: {
-        flexGrow: 1,
-        paddingTop: TOP_CLEARANCE,
-        paddingBottom: spacing.xs,
-    },
+    scrollView: { marginTop: TOP_CLEARANCE },
+    content: { flexGrow: 1, paddingBottom: spacing.xs },
     columns: { flexDirection: 'row' },
     section: { flexGrow: 1 },
     column: { width: '50%' },
