@@ -1,5 +1,7 @@
 #!/bin/sh
 # Build phase of both targets: writes the version of package.json into the built Info.plist.
+# The phase must list that file as an input, or an incremental build regenerates it afterwards,
+# and must follow "Embed Foundation Extensions", or that input forms a dependency cycle.
 set -eu
 
 version=$(plutil -extract version raw -o - "$SRCROOT/../package.json")
