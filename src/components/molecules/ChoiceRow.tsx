@@ -2,19 +2,14 @@ import AppText from '@tonefall/components/atoms/AppText'
 import TextButton from '@tonefall/components/atoms/TextButton'
 import React, { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 import AppDialog from './AppDialog'
 import LinkRow from './LinkRow'
-import type { Option } from './OptionMenu'
-import OptionRow from './OptionRow'
+import OptionList, { type OptionListProps } from './OptionList'
 
-interface ChoiceRowProps<Value> {
+interface ChoiceRowProps<Value> extends OptionListProps<Value> {
     title: string
     message?: string
-    options: Option<Value>[]
-    selectedValue: Value
-    onSelect: (value: Value) => void
 }
 
 /** A row that shows the selected option and opens a dialog with all of them. */
@@ -57,16 +52,11 @@ const ChoiceRow = <Value,>({
                 {message !== undefined && (
                     <AppText color="mutedText">{message}</AppText>
                 )}
-                <View role="radiogroup">
-                    {options.map(({ value, ...option }) => (
-                        <OptionRow
-                            key={option.label}
-                            {...option}
-                            isSelected={value === selectedValue}
-                            onPress={() => selectValue(value)}
-                        />
-                    ))}
-                </View>
+                <OptionList
+                    options={options}
+                    selectedValue={selectedValue}
+                    onSelect={selectValue}
+                />
             </AppDialog>
         </>
     )

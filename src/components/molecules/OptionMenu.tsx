@@ -1,20 +1,9 @@
 import React, { type ReactNode, useState } from 'react'
-import { View } from 'react-native'
 
 import AppMenu from './AppMenu'
-import OptionRow, { type OptionRowProps } from './OptionRow'
+import OptionList, { type OptionListProps } from './OptionList'
 
-export interface Option<Value> extends Omit<
-    OptionRowProps,
-    'isSelected' | 'onPress'
-> {
-    value: Value
-}
-
-interface OptionMenuProps<Value> {
-    options: Option<Value>[]
-    selectedValue: Value
-    onSelect: (value: Value) => void
+interface OptionMenuProps<Value> extends OptionListProps<Value> {
     renderAnchor: (openMenu: () => void) => ReactNode
     /** Further controls below the options. With them, a selection leaves the menu open. */
     footer?: ReactNode
@@ -41,16 +30,11 @@ const OptionMenu = <Value,>({
             anchor={renderAnchor(() => setIsOpen(true))}
             onDismiss={() => setIsOpen(false)}
         >
-            <View role="radiogroup">
-                {options.map(({ value, ...option }) => (
-                    <OptionRow
-                        key={option.label}
-                        {...option}
-                        isSelected={value === selectedValue}
-                        onPress={() => selectValue(value)}
-                    />
-                ))}
-            </View>
+            <OptionList
+                options={options}
+                selectedValue={selectedValue}
+                onSelect={selectValue}
+            />
             {footer}
         </AppMenu>
     )

@@ -1,7 +1,5 @@
-import { useNavigation } from '@react-navigation/native'
-import FilledButton from '@tonefall/components/atoms/FilledButton'
 import LoadingIndicator from '@tonefall/components/atoms/LoadingIndicator'
-import StatusMessage from '@tonefall/components/molecules/StatusMessage'
+import EmptyLogMessage from '@tonefall/components/molecules/EmptyLogMessage'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
 import type { LogFilter } from '@tonefall/store/detection-log'
 import {
@@ -22,7 +20,6 @@ interface DetectionLogProps {
 
 const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
     const { t } = useTranslation()
-    const navigation = useNavigation()
     const [filter, setFilter] = useState<LogFilter>({})
     const isLoaded = useAppSelector(selectAreDetectionsLoaded)
     // A hidden log ignores changes, which arrive twice a second during capture.
@@ -36,18 +33,11 @@ const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
     }
     if (chunks.length === 0) {
         return (
-            <StatusMessage
+            <EmptyLogMessage
                 icon="ear-hearing"
                 title={t('log.empty.title')}
                 message={t('log.empty.message')}
-            >
-                <FilledButton
-                    label={t('log.empty.action')}
-                    onPress={() =>
-                        navigation.navigate('Tabs', { screen: 'Analyzer' })
-                    }
-                />
-            </StatusMessage>
+            />
         )
     }
 

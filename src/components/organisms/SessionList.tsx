@@ -1,10 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import CardSegment from '@tonefall/components/atoms/CardSegment'
-import FilledButton from '@tonefall/components/atoms/FilledButton'
 import LoadingIndicator from '@tonefall/components/atoms/LoadingIndicator'
+import EmptyLogMessage from '@tonefall/components/molecules/EmptyLogMessage'
 import SessionRow from '@tonefall/components/molecules/SessionRow'
-import StatusMessage from '@tonefall/components/molecules/StatusMessage'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
 import {
     selectAreSessionsLoaded,
@@ -35,18 +34,11 @@ const SessionList: React.FC = () => {
     }
     if (sessions.length === 0) {
         return (
-            <StatusMessage
+            <EmptyLogMessage
                 icon="chart-areaspline"
                 title={t('session.empty.title')}
                 message={t('session.empty.message')}
-            >
-                <FilledButton
-                    label={t('log.empty.action')}
-                    onPress={() =>
-                        navigation.navigate('Tabs', { screen: 'Analyzer' })
-                    }
-                />
-            </StatusMessage>
+            />
         )
     }
     return (
