@@ -136,6 +136,18 @@ test('keeps the name and note after a relaunch', async () => {
     expect(screen.getByText('Window open')).toBeOnTheScreen()
 })
 
+test('asks before it discards a typed note, and keeps the note on refusal', async () => {
+    await openSession()
+    await pressButton('Name and note')
+    await typeText('Note', 'Window open')
+
+    await pressButton('Cancel')
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
+
+    await pressButton('Cancel')
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Window open')
+})
+
 test('deletes the session after confirmation', async () => {
     await openSession()
 

@@ -1,6 +1,6 @@
 import ConfirmationDialog from '@tonefall/components/molecules/ConfirmationDialog'
 import FormField from '@tonefall/components/molecules/FormField'
-import React from 'react'
+import React, { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
@@ -24,8 +24,25 @@ const SessionTextDialog: React.FC<SessionTextDialogProps> = ({
     onCancel,
 }) => {
     const { t } = useTranslation()
-    const { control, handleSubmit } = useForm({ defaultValues: text })
+    const {
+        control,
+        handleSubmit,
+        formState: { isDirty },
+    } = useForm({ defaultValues: text })
+    const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
 
+    if (isConfirmingDiscard) {
+        return (
+            <ConfirmationDialog
+                isVisible
+                isDestructive
+                title={t('session.edit.discardTitle')}
+                confirmLabel={t('session.edit.discard')}
+                onConfirm={onCancel}
+                onCancel={() => setIsConfirmingDiscard(false)}
+            />
+        )
+    }
     return (
         <ConfirmationDialog
             isVisible
@@ -35,7 +52,7 @@ const SessionTextDialog: React.FC<SessionTextDialogProps> = ({
             onConfirm={handleSubmit(({ name, note }) =>
                 onSave({ name: name.trim(), note: note.trim() }),
             )}
-            onCancel={onCancel}
+            onCancel={isDirty ? () => setIsConfirmingDiscard(true) : onCancel}
         >
             <FormField
                 autoFocus
