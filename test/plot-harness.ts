@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act } from '@testing-library/react-native'
 import type { AnalyzerView, Settings } from '@tonefall/models/settings'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 
@@ -22,14 +22,4 @@ export function performGesture(
     act(() => gesture.activate(events[0]))
     events.forEach(event => act(() => gesture.update(event)))
     act(() => gesture.end(events.at(-1)))
-}
-
-export function performAccessibilityAction(
-    role: string,
-    name: string | RegExp,
-    actionName: string,
-) {
-    fireEvent(screen.getByRole(role, { name }), 'accessibilityAction', {
-        nativeEvent: { actionName },
-    })
 }

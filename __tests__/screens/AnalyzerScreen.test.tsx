@@ -34,6 +34,14 @@ describe('readouts', () => {
         expect(screen.getByLabelText('Pitch A4 −4¢ 439.0 Hz')).toBeOnTheScreen()
     })
 
+    test('show a pitch above 1 kHz in whole hertz', async () => {
+        const services = await launchApp()
+
+        await feedAudio(services, createSine(1760, { durationSec: 1 }))
+
+        expect(screen.getByLabelText('Pitch A6 0¢ 1,760 Hz')).toBeOnTheScreen()
+    })
+
     test('show no pitch for noise', async () => {
         const services = await launchApp()
 

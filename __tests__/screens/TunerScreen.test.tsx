@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import LivePath, { EMPTY_PATH } from '@tonefall/components/atoms/LivePath'
 import TunerNeedle from '@tonefall/components/atoms/TunerNeedle'
 import PitchTraceChart from '@tonefall/components/molecules/PitchTraceChart'
+import { AccessibilityInfo } from 'react-native'
 
 import {
+    adjustSlider,
     closeApp,
     feedAudio,
     launchApp,
@@ -133,6 +135,17 @@ describe('Poly', () => {
         expect(screen.getByText('2 of 6 strings in tune')).toBeOnTheScreen()
     })
 
+    it('announces the result of a strum to VoiceOver', async () => {
+        await openTuner()
+        await pressTab('Poly')
+
+        await feedStrum([0, -18, null, 27, 1, -12])
+
+        expect(
+            AccessibilityInfo.announceForAccessibility,
+        ).toHaveBeenLastCalledWith('2 of 6 strings in tune')
+    })
+
     it('asks for a strum in silence', async () => {
         await openTuner()
         await pressTab('Poly')
@@ -168,13 +181,7 @@ describe('reference pitch', () => {
     it('is set by the slider and kept after a relaunch', async () => {
         await openTuner()
         await pressButton(/^Reference pitch/)
-        fireEvent(
-            screen.getByRole('adjustable', { name: 'Reference pitch' }),
-            'accessibilityAction',
-            {
-                nativeEvent: { actionName: 'increment' },
-            },
-        )
+        await adjustSlider('Reference pitch', 1)
         await pressButton('Save')
 
         await closeApp()

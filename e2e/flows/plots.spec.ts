@@ -1,3 +1,5 @@
+import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
+
 import { createSine } from '../../test/signals/basic-signals'
 import { dragFingers, longPress } from '../gestures'
 import { expect, test } from '../preview'
@@ -83,4 +85,36 @@ test('plot gestures work without turning the page, and a swipe still turns it', 
         )
         await expectPage('Waterfall')
     })
+})
+
+// A browser only logs a path with NaN or Infinity, but react-native-svg throws on Android.
+test('every view draws valid SVG in digital silence', async ({
+    page,
+    preview,
+}) => {
+    const svgErrors: string[] = []
+    page.on('console', message => {
+        if (/<\w+> attribute/.test(message.text())) {
+            svgErrors.push(message.text())
+        }
+    })
+    await preview.open({ source: 'silence' })
+    await preview.playSamples(new Float32Array(SAMPLE_RATE_HZ))
+    await preview.control('skipAhead', 10)
+
+    for (const tabName of [
+        'Spectrum',
+        'Waveform',
+        'Octaves',
+        '3D',
+        'Meter',
+        'Waterfall',
+    ]) {
+        await preview.pressTab(tabName)
+        await preview.control('skipAhead', 1)
+    }
+    await preview.pressButton('Pause listening')
+    await preview.getControl('slider', 'Position in history').waitFor()
+
+    expect(svgErrors).toEqual([])
 })

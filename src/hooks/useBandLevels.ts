@@ -1,9 +1,9 @@
 import { NOMINAL_CENTERS_HZ } from '@tonefall/dsp/band-analyzer'
 import type { BandLevels, BandResolution } from '@tonefall/types/analyzer'
-import { useMemo, useReducer } from 'react'
+import { useCallback, useRef } from 'react'
 
 import { useAnalyzerEvent } from './useAnalyzerEvent'
-import { useAnalyzerReading } from './useAnalyzerReading'
+import { useRuntime } from './useRuntime'
 
 export interface HeldBandLevels {
     centersHz: readonly number[]
@@ -12,47 +12,53 @@ export interface HeldBandLevels {
     peakLevelsDb: number[]
 }
 
-function createSilentLevels(resolution: BandResolution): HeldBandLevels {
-    const centersHz = NOMINAL_CENTERS_HZ[resolution]
-    return {
-        centersHz,
-        levelsDb: centersHz.map(() => -Infinity),
-        peakLevelsDb: centersHz.map(() => -Infinity),
-    }
+interface LiveBandLevels {
+    /** Returns the levels of the latest hop. It changes only with `resolution`. */
+    readLevels: () => HeldBandLevels
+    resetPeaks: () => void
 }
 
-/**
- * Runs the band analysis, with peak hold, while `isActive`. `levels` is updated
- * in place on every hop, and the component renders on every readout tick.
- */
+function createSilentLevels(centersHz: readonly number[]): HeldBandLevels {
+    const levelsDb = centersHz.map(() => -Infinity)
+    return { centersHz, levelsDb, peakLevelsDb: levelsDb }
+}
+
+/** Runs the band analysis, with peak hold, while `isActive`. */
 export function useBandLevels(
     resolution: BandResolution,
     isActive: boolean,
-): { levels: HeldBandLevels; resetPeaks: () => void } {
-    const heldLevels = useMemo(
-        () => createSilentLevels(resolution),
-        [resolution],
+): LiveBandLevels {
+    const { spectrogramEngine } = useRuntime()
+    const centersHz = NOMINAL_CENTERS_HZ[resolution]
+    const latestLevels = useRef<HeldBandLevels | null>(null)
+
+    const readLevels = useCallback(
+        () =>
+            latestLevels.current?.centersHz === centersHz
+                ? latestLevels.current
+                : createSilentLevels(centersHz),
+        [centersHz],
     )
 
     const holdLevels = ({ nominalCentersHz, levelsDb }: BandLevels): void => {
-        if (nominalCentersHz === heldLevels.centersHz) {
-            heldLevels.levelsDb = Array.from(levelsDb)
-            heldLevels.peakLevelsDb = heldLevels.peakLevelsDb.map(
-                (peakDb, bandIndex) => Math.max(peakDb, levelsDb[bandIndex]),
-            )
+        if (nominalCentersHz === centersHz) {
+            latestLevels.current = {
+                centersHz,
+                levelsDb: Array.from(levelsDb),
+                peakLevelsDb: readLevels().peakLevelsDb.map(
+                    (peakDb, bandIndex) =>
+                        Math.max(peakDb, levelsDb[bandIndex]),
+                ),
+            }
         }
     }
     useAnalyzerEvent('bandLevels', holdLevels, isActive)
-    useAnalyzerReading('bandLevels', () => heldLevels.levelsDb, isActive)
 
-    const [, requestRender] = useReducer(
-        (renderCount: number) => renderCount + 1,
-        0,
-    )
     const resetPeaks = (): void => {
-        heldLevels.peakLevelsDb = heldLevels.levelsDb
-        requestRender()
+        const levels = readLevels()
+        latestLevels.current = { ...levels, peakLevelsDb: levels.levelsDb }
+        spectrogramEngine.requestRedraw()
     }
 
-    return { levels: heldLevels, resetPeaks }
+    return { readLevels, resetPeaks }
 }

@@ -2,18 +2,18 @@ import { useEffect } from 'react'
 
 import { useRuntime } from './useRuntime'
 
-/** While `isVisible`, calls `draw` for new frames and whenever `draw` itself changes. */
-export function usePlotDrawing(draw: () => void, isVisible: boolean): void {
+/** While `isVisible`, calls `drawPlot` for new frames and whenever `drawPlot` itself changes. */
+export function usePlotDrawing(drawPlot: () => void, isVisible: boolean): void {
     const { events } = useRuntime().spectrogramEngine
 
     useEffect(() => {
         if (!isVisible) {
             return
         }
-        draw()
-        events.on('draw', draw)
+        drawPlot()
+        events.on('draw', drawPlot)
         return () => {
-            events.off('draw', draw)
+            events.off('draw', drawPlot)
         }
-    }, [draw, events, isVisible])
+    }, [drawPlot, events, isVisible])
 }

@@ -6,6 +6,7 @@ import {
 } from '@tonefall/utils/frequency-axis'
 import { getLevelFraction } from '@tonefall/utils/level-axis'
 import { ticks } from 'd3-array'
+import { useTranslation } from 'react-i18next'
 
 import { useFormatters } from './useFormatters'
 
@@ -25,10 +26,14 @@ interface PlotTicks {
         start: number,
         end: number,
     ) => AxisTick[]
+    /** The label of a time axis, `ageSec` before now. */
+    formatAgeTick: (ageSec: number) => string
 }
 
 export function usePlotTicks(): PlotTicks {
-    const { formatFrequencyTick, formatNumber } = useFormatters()
+    const { t } = useTranslation()
+    const { formatFrequencyTick, formatNumber, formatTrimmedNumber } =
+        useFormatters()
 
     return {
         createFrequencyTicks: (axis, start, end) =>
@@ -56,5 +61,11 @@ export function usePlotTicks(): PlotTicks {
                     start + (end - start) * getLevelFraction(range, levelDb),
                 label: formatNumber(levelDb),
             })),
+        formatAgeTick: ageSec =>
+            ageSec === 0
+                ? t('common.now')
+                : t('common.duration.seconds', {
+                      seconds: formatTrimmedNumber(-ageSec),
+                  }),
     }
 }

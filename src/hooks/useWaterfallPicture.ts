@@ -56,7 +56,7 @@ export function useWaterfallPicture(
 
     useEffect(() => () => renderer.dispose(), [renderer])
 
-    const draw = useCallback(() => {
+    const drawWaterfall = useCallback(() => {
         const endFrameIndex =
             spectrogramEngine.history.getNewestIndex() -
             viewport.rewindFrameCount
@@ -96,7 +96,7 @@ export function useWaterfallPicture(
         spectrogramEngine,
         viewport,
     ])
-    usePlotDrawing(draw, isVisible)
+    usePlotDrawing(drawWaterfall, isVisible)
 
     return { picture, pictureFrameIndex, scrollFrameIndex }
 }

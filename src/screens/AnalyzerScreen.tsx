@@ -17,14 +17,16 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 /** Below this window width, the title and the toolbar labels give their space to the plot. */
 const MIN_REGULAR_WIDTH = 360
+/** From this window width, the readouts fit in one line in landscape. */
+const MIN_SINGLE_LINE_WIDTH = 720
 
 const AnalyzerScreen: React.FC = () => {
     const { t } = useTranslation()
     const { colors } = useTheme()
     const isFocused = useIsFocused()
     const isLandscape = useIsLandscape()
-    const isCompact =
-        useWindowDimensions().width < MIN_REGULAR_WIDTH || isLandscape
+    const { width } = useWindowDimensions()
+    const isCompact = width < MIN_REGULAR_WIDTH || isLandscape
     const tabProps = useAnalyzerTabs()
     const { viewRef, isSharing, shareView } = useViewSharing()
 
@@ -45,19 +47,14 @@ const AnalyzerScreen: React.FC = () => {
                         { backgroundColor: colors.background },
                     ]}
                 >
-                    <View
-                        style={[
-                            isCompact && styles.compactHeader,
-                            isLandscape && styles.row,
-                        ]}
-                    >
+                    <View style={isCompact && styles.compactHeader}>
                         <AnalyzerReadouts
                             isVisible={isFocused}
-                            style={isLandscape && styles.sideReadouts}
+                            isSingleLine={
+                                isLandscape && width >= MIN_SINGLE_LINE_WIDTH
+                            }
                         />
-                        <View style={isLandscape && styles.sideTabs}>
-                            <UnderlinedTabBar {...tabProps} />
-                        </View>
+                        <UnderlinedTabBar {...tabProps} />
                     </View>
                     <AnalyzerPager {...tabProps} />
                 </View>
@@ -76,8 +73,6 @@ const styles = StyleSheet.create({
     fill: { flex: 1 },
     row: { flexDirection: 'row' },
     compactHeader: { paddingTop: spacing.xs },
-    sideReadouts: { width: 336 },
-    sideTabs: { flex: 1, justifyContent: 'flex-end' },
 })
 
 export default AnalyzerScreen

@@ -26,6 +26,11 @@ export interface ZoomStep {
     toFraction: number
 }
 
+/** A measured frequency is shown with one decimal below 1 kHz, and with none above. */
+export function getFrequencyFractionDigits(frequencyHz: number): number {
+    return frequencyHz < 1000 ? 1 : 0
+}
+
 /** Returns 0 at `minHz` and 1 at `maxHz`. */
 export function getAxisFraction(
     { minHz, maxHz, scale }: FrequencyAxis,

@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native'
 import { AveragedSpectrum } from '@tonefall/engine/plots/averaged-spectrum'
 import { StyleSheet } from 'react-native'
 
-import { feedAudio, pressButton } from '../../../test/app-harness'
 import {
-    launchView,
-    performAccessibilityAction,
-    performGesture,
-} from '../../../test/plot-harness'
+    feedAudio,
+    pressButton,
+    runAccessibilityAction,
+} from '../../../test/app-harness'
+import { launchView, performGesture } from '../../../test/plot-harness'
 import { createSine, mixSignals } from '../../../test/signals/basic-signals'
 
 const getPlotWidth = () =>
@@ -41,8 +41,8 @@ it('keeps the peak while paused', async () => {
     expect(screen.getByText('440.0 Hz · 74 dB')).toBeVisible()
 })
 
-it('labels the peak of the zoomed range', () => {
-    performAccessibilityAction('img', /^Spectrum/, 'zoomIn')
+it('labels the peak of the zoomed range', async () => {
+    await runAccessibilityAction('img', /^Spectrum/, 'zoomIn')
 
     expect(screen.getByText('2,040 Hz · 54 dB')).toBeVisible()
 })

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native'
 
-import { feedAudio } from '../../../test/app-harness'
-import {
-    launchView,
-    performAccessibilityAction,
-    performGesture,
-} from '../../../test/plot-harness'
+import { feedAudio, runAccessibilityAction } from '../../../test/app-harness'
+import { launchView, performGesture } from '../../../test/plot-harness'
 import { createSine } from '../../../test/signals/basic-signals'
 
 const getPlot = () =>
@@ -31,8 +27,8 @@ it.each([
     })
 })
 
-it('tilts for a screen reader', () => {
-    performAccessibilityAction('adjustable', /^3D spectrogram/, 'increment')
+it('tilts for a screen reader', async () => {
+    await runAccessibilityAction('adjustable', /^3D spectrogram/, 'increment')
 
     expect(getPlot()).toHaveAccessibilityValue({ text: 'Tilted 55°' })
 })

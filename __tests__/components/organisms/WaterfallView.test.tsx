@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import App from '@tonefall/App'
 import { WaterfallRenderer } from '@tonefall/components/skia/waterfall-renderer'
 import { HOP_SIZE } from '@tonefall/utils/audio-constants'
@@ -6,18 +6,16 @@ import React, { Profiler } from 'react'
 import { StyleSheet } from 'react-native'
 
 import {
+    advanceTime,
     feedAudio,
     launchApp,
     pressButton,
     pressTab,
+    runAccessibilityAction,
     settleApp,
 } from '../../../test/app-harness'
 import { createFakeServices } from '../../../test/fakes/fake-services'
-import {
-    launchView,
-    performAccessibilityAction,
-    performGesture,
-} from '../../../test/plot-harness'
+import { launchView, performGesture } from '../../../test/plot-harness'
 import {
     concatenateSignals,
     createSine,
@@ -80,6 +78,41 @@ it('marks a detection on the time axis after its chip has gone', async () => {
     expect(screen.getByLabelText('Dog')).toBeVisible()
 })
 
+describe('the name of a detection mark', () => {
+    const LABEL_WIDTH = 60
+
+    /** Marks 3 s of barking, which is about 110 pt of the lane, and then scrolls it by `scrollSec`. */
+    async function scrollMark(scrollSec: number) {
+        const services = await launchView('waterfall')
+        services.soundClassifier.setScores({ Dog: 0.9 })
+        await feedAudio(services, createWhiteNoise(1, { durationSec: 3 }))
+        services.soundClassifier.setScores({})
+        await feedAudio(
+            services,
+            createWhiteNoise(2, { durationSec: scrollSec }),
+        )
+        fireEvent(screen.getByText('Dog'), 'layout', {
+            nativeEvent: { layout: { width: LABEL_WIDTH } },
+        })
+        await advanceTime(500)
+    }
+
+    const getNameView = () =>
+        screen.getByLabelText('Dog').findAllByType('View').at(-1)
+
+    it('stays while it fits between the left edge and the end of the mark', async () => {
+        await scrollMark(5.5)
+
+        expect(getNameView()).toHaveAnimatedStyle({ opacity: 1 })
+    })
+
+    it('is hidden before the left edge cuts it', async () => {
+        await scrollMark(7.3)
+
+        expect(getNameView()).toHaveAnimatedStyle({ opacity: 0 })
+    })
+})
+
 describe('zoom', () => {
     beforeEach(() => launchView('waterfall', { preset: 'birding' }))
 
@@ -93,15 +126,15 @@ describe('zoom', () => {
         expect(getPlot()).toHaveAccessibleName(/1–6\.5 kHz$/)
     })
 
-    it('is available to screen readers', () => {
-        performAccessibilityAction('img', /^Waterfall/, 'zoomIn')
-        performAccessibilityAction('img', /^Waterfall/, 'showHigher')
+    it('is available to screen readers', async () => {
+        await runAccessibilityAction('img', /^Waterfall/, 'zoomIn')
+        await runAccessibilityAction('img', /^Waterfall/, 'showHigher')
 
         expect(getPlot()).toHaveAccessibleName(/6\.5–12 kHz$/)
     })
 
     it('returns to the preset on reset', async () => {
-        performAccessibilityAction('img', /^Waterfall/, 'zoomIn')
+        await runAccessibilityAction('img', /^Waterfall/, 'zoomIn')
 
         await pressButton('Reset zoom')
 
@@ -155,7 +188,7 @@ describe('scrubber', () => {
     })
 
     it('returns to the present when capture resumes', async () => {
-        performAccessibilityAction(
+        await runAccessibilityAction(
             'adjustable',
             'Position in history',
             'decrement',
@@ -189,7 +222,7 @@ it('draws nothing behind another view, and then shows what it missed', async () 
     expect(screen.getByLabelText(/^3,520 Hz, 74\.0 dB/)).toBeVisible()
 })
 
-it('commits at most 10 times a second while it runs', async () => {
+it('commits at most 10 times a second while it runs with a cursor', async () => {
     const durationSec = 2
     const services = createFakeServices()
     services.soundClassifier.setScript([

@@ -14,7 +14,11 @@ interface LivePathProps extends Omit<PathProps, 'd'> {
     path: SharedValue<string>
 }
 
-/** An SVG path that changes without a React render. Unfilled by default. */
+/**
+ * An SVG path that changes without a React render. Unfilled by default. Put it
+ * in an `Svg` without text: Android redraws the whole `Svg` on every change,
+ * and builds the typeface of each label again.
+ */
 const LivePath: React.FC<LivePathProps> = ({ path, ...pathProps }) => {
     const animatedProps = useAnimatedProps(() => ({ d: path.get() }))
 

@@ -1,18 +1,19 @@
-import ColormapGradient from '@tonefall/components/atoms/ColormapGradient'
+import ColormapSwatch from '@tonefall/components/atoms/ColormapSwatch'
 import PlotLabel from '@tonefall/components/atoms/PlotLabel'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useSetting } from '@tonefall/hooks/useSetting'
-import React, { useCallback, useId } from 'react'
+import React, { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import Svg, { Rect } from 'react-native-svg'
+import Svg from 'react-native-svg'
 
 const WIDTH = 124
-const HEIGHT = 26
+
 const BAR_HEIGHT = 8
-const LABEL_Y = 19
+const LABEL_ROW_HEIGHT = 18
+const LABEL_Y = 11
 
 interface ColorKeyProps {
     isVisible: boolean
@@ -24,7 +25,7 @@ const ColorKey: React.FC<ColorKeyProps> = ({ isVisible }) => {
     const { formatNumber } = useFormatters()
     const { spectrogramEngine } = useRuntime()
     const [colormap] = useSetting('colormap')
-    const gradientId = useId()
+
     const readRoundedLevels = useCallback(() => {
         const { minDb, maxDb } = spectrogramEngine.getColorRange()
         return [minDb, (minDb + maxDb) / 2, maxDb].map(Math.round)
@@ -39,21 +40,12 @@ const ColorKey: React.FC<ColorKeyProps> = ({ isVisible }) => {
             role="img"
             aria-label={t('plots.colorKey', { min, max })}
         >
-            <Svg width={WIDTH} height={HEIGHT}>
-                <ColormapGradient
-                    id={gradientId}
-                    colormap={colormap}
-                    x1={0}
-                    y1={0}
-                    x2={WIDTH}
-                    y2={0}
-                />
-                <Rect
-                    width={WIDTH}
-                    height={BAR_HEIGHT}
-                    rx={BAR_HEIGHT / 2}
-                    fill={`url(#${gradientId})`}
-                />
+            <ColormapSwatch
+                colormap={colormap}
+                width={WIDTH}
+                height={BAR_HEIGHT}
+            />
+            <Svg width={WIDTH} height={LABEL_ROW_HEIGHT}>
                 <PlotLabel x={0} y={LABEL_Y} textAnchor="start">
                     {min}
                 </PlotLabel>

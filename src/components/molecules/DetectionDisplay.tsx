@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 import RecognizedSoundLabel from './RecognizedSoundLabel'
 
 const MAX_SOUND_COUNTS = { compact: 2, overlay: 4 }
+const CHIP_HEIGHT = 32
 
 interface DetectionDisplayProps {
     sounds: RecognizedSound[]
@@ -52,8 +53,10 @@ const styles = StyleSheet.create({
         borderColor: darkColors.track,
         borderWidth: 1,
     },
-    // A chip that does not fit wraps to a second row, so that no name is cut short.
+    // A second chip that does not fit wraps out of view, so that it covers no reading and cuts no name short.
     chips: {
+        height: CHIP_HEIGHT,
+        overflow: 'hidden',
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'flex-end',
@@ -61,7 +64,7 @@ const styles = StyleSheet.create({
     },
     chip: {
         maxWidth: '100%',
-        minHeight: 32,
+        height: CHIP_HEIGHT,
         justifyContent: 'center',
         paddingHorizontal: spacing.md,
         borderRadius: radii.pill,

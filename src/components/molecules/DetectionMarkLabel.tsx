@@ -11,12 +11,16 @@ import { StyleSheet } from 'react-native'
 import Animated, {
     type SharedValue,
     useAnimatedStyle,
+    useDerivedValue,
+    useSharedValue,
 } from 'react-native-reanimated'
 
 export const DETECTION_MARK_HEIGHT = 18
 
 const MIN_WIDTH_FOR_ICON = 16
 const MIN_WIDTH_FOR_NAME = 44
+/** The label's padding and the mark's border, which may be out of view. */
+const LABEL_MARGIN = 3
 
 interface DetectionMarkLabelProps {
     mark: DetectionMark
@@ -37,26 +41,26 @@ const DetectionMarkLabel: React.FC<DetectionMarkLabelProps> = ({
     const { categoryId, startFrameIndex, endFrameIndex } = mark
     const width = (endFrameIndex - startFrameIndex) * frameWidth
 
+    const labelWidth = useSharedValue(0)
+    const left = useDerivedValue(
+        () =>
+            laneWidth - (scrollFrameIndex.get() - startFrameIndex) * frameWidth,
+    )
+    const visibleWidth = useDerivedValue(
+        () => Math.min(left.get() + width, laneWidth) - Math.max(left.get(), 0),
+    )
+
     const markStyle = useAnimatedStyle(() => ({
-        transform: [
-            {
-                translateX:
-                    laneWidth -
-                    (scrollFrameIndex.get() - startFrameIndex) * frameWidth,
-            },
-        ],
+        transform: [{ translateX: left.get() }],
     }))
-    // The name stays at the left edge while the start of a long mark is out of view.
-    const contentStyle = useAnimatedStyle(() => ({
-        transform: [
-            {
-                translateX: Math.max(
-                    0,
-                    (scrollFrameIndex.get() - startFrameIndex) * frameWidth -
-                        laneWidth,
-                ),
-            },
-        ],
+    // The label stays at the left edge while the start of a long mark is out of view.
+    const labelStyle = useAnimatedStyle(() => ({
+        opacity: visibleWidth.get() >= MIN_WIDTH_FOR_ICON ? 1 : 0,
+        transform: [{ translateX: Math.max(0, -left.get()) }],
+    }))
+    // The name is hidden before an edge of the lane would cut it.
+    const nameStyle = useAnimatedStyle(() => ({
+        opacity: visibleWidth.get() >= labelWidth.get() - LABEL_MARGIN ? 1 : 0,
     }))
 
     return (
@@ -73,23 +77,27 @@ const DetectionMarkLabel: React.FC<DetectionMarkLabelProps> = ({
                 markStyle,
             ]}
         >
-            <Animated.View style={[styles.content, contentStyle]}>
-                {width >= MIN_WIDTH_FOR_ICON && (
-                    <Icon
-                        name={getCategoryIcon(categoryId)}
-                        size={12}
-                        color={colors.secondaryAccent}
-                    />
-                )}
+            <Animated.View
+                onLayout={({ nativeEvent }) =>
+                    labelWidth.set(nativeEvent.layout.width)
+                }
+                style={[styles.label, labelStyle]}
+            >
+                <Icon
+                    name={getCategoryIcon(categoryId)}
+                    size={12}
+                    color={colors.secondaryAccent}
+                />
                 {width >= MIN_WIDTH_FOR_NAME && (
-                    <AppText
-                        variant="footnote"
-                        numberOfLines={1}
-                        allowFontScaling={false}
-                        style={styles.name}
-                    >
-                        {getCategoryName(categoryId)}
-                    </AppText>
+                    <Animated.View style={[styles.name, nameStyle]}>
+                        <AppText
+                            variant="footnote"
+                            numberOfLines={1}
+                            allowFontScaling={false}
+                        >
+                            {getCategoryName(categoryId)}
+                        </AppText>
+                    </Animated.View>
                 )}
             </Animated.View>
         </Animated.View>
@@ -106,7 +114,9 @@ const styles = StyleSheet.create({
         borderLeftWidth: 1,
         borderRightWidth: 1,
     },
-    content: {
+    label: {
+        alignSelf: 'flex-start',
+        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         gap: 2,

@@ -140,6 +140,7 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
                     aria-label={summary}
                     accessibilityActions={actions}
                     onAccessibilityAction={runAction}
+                    // Keeps the touch from an enclosing responder, such as a pager, during a gesture.
                     onStartShouldSetResponder={() => true}
                     onResponderTerminationRequest={() =>
                         !isGestureActive.current

@@ -1,12 +1,13 @@
 import LivePath from '@tonefall/components/atoms/LivePath'
 import PlotLabel from '@tonefall/components/atoms/PlotLabel'
-import { useAnalyzerEvent } from '@tonefall/hooks/useAnalyzerEvent'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
+import { usePlotDrawing } from '@tonefall/hooks/usePlotDrawing'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { clamp } from '@tonefall/utils/clamp'
 import { range } from 'd3-array'
-import React, { memo, useEffect } from 'react'
+import React, { memo, useCallback } from 'react'
+import { StyleSheet } from 'react-native'
 import {
     Easing,
     useDerivedValue,
@@ -25,6 +26,7 @@ const MAX_DB = 120
 const HALF_SWEEP_RAD = (106 * Math.PI) / 180
 /** Exposure above this level can damage hearing. */
 const HAZARD_DB = 85
+const LEVEL_ANIMATION = { duration: 60, easing: Easing.linear }
 
 function getPoint(levelDb: number, radius: number): { x: number; y: number } {
     'worklet'
@@ -73,57 +75,57 @@ const LevelGauge: React.FC<LevelGaugeProps> = ({ width, isVisible }) => {
         createArcPath(MIN_DB, levelDb.get(), RADIUS),
     )
 
-    const getLevelDb = (): number =>
-        analyzerEngine.getLevelReading().weightedLevelDb ?? MIN_DB
-    useAnalyzerEvent(
-        'draw',
-        () =>
-            levelDb.set(
-                withTiming(getLevelDb(), {
-                    duration: 60,
-                    easing: Easing.linear,
-                }),
-            ),
-        isVisible,
-    )
-    useEffect(() => levelDb.set(getLevelDb()))
+    const drawLevel = useCallback(() => {
+        const { weightedLevelDb } = analyzerEngine.getLevelReading()
+        levelDb.set(withTiming(weightedLevelDb ?? MIN_DB, LEVEL_ANIMATION))
+    }, [analyzerEngine, levelDb])
+    usePlotDrawing(drawLevel, isVisible)
+
+    const svgProps = {
+        width,
+        height: (width * GAUGE_VIEW_BOX.height) / GAUGE_VIEW_BOX.width,
+        viewBox: `0 0 ${GAUGE_VIEW_BOX.width} ${GAUGE_VIEW_BOX.height}`,
+    }
 
     return (
-        <Svg
-            width={width}
-            height={(width * GAUGE_VIEW_BOX.height) / GAUGE_VIEW_BOX.width}
-            viewBox={`0 0 ${GAUGE_VIEW_BOX.width} ${GAUGE_VIEW_BOX.height}`}
-            fill="none"
-        >
-            <Path
-                d={TICKS_PATH}
-                stroke={colors.mutedText}
-                strokeOpacity={0.6}
-            />
-            <Path
-                d={createArcPath(MIN_DB, MAX_DB, RADIUS)}
-                stroke={colors.divider}
-                strokeWidth={12}
-                strokeLinecap="round"
-            />
-            <Path
-                d={createArcPath(HAZARD_DB, MAX_DB, RADIUS - 11)}
-                stroke={colors.error}
-                strokeWidth={2}
-                strokeLinecap="round"
-            />
-            <LivePath
-                path={levelPath}
-                stroke={colors.accent}
-                strokeWidth={12}
-                strokeLinecap="round"
-            />
-            {range(MIN_DB, MAX_DB + 1, 20).map(labelDb => (
-                <PlotLabel key={labelDb} {...getPoint(labelDb, RADIUS + 29)}>
-                    {formatNumber(labelDb)}
-                </PlotLabel>
-            ))}
-        </Svg>
+        <>
+            <Svg {...svgProps} fill="none">
+                <Path
+                    d={TICKS_PATH}
+                    stroke={colors.mutedText}
+                    strokeOpacity={0.6}
+                />
+                <Path
+                    d={createArcPath(MIN_DB, MAX_DB, RADIUS)}
+                    stroke={colors.divider}
+                    strokeWidth={12}
+                    strokeLinecap="round"
+                />
+                <Path
+                    d={createArcPath(HAZARD_DB, MAX_DB, RADIUS - 11)}
+                    stroke={colors.error}
+                    strokeWidth={2}
+                    strokeLinecap="round"
+                />
+
+                {range(MIN_DB, MAX_DB + 1, 20).map(labelDb => (
+                    <PlotLabel
+                        key={labelDb}
+                        {...getPoint(labelDb, RADIUS + 29)}
+                    >
+                        {formatNumber(labelDb)}
+                    </PlotLabel>
+                ))}
+            </Svg>
+            <Svg {...svgProps} style={StyleSheet.absoluteFill}>
+                <LivePath
+                    path={levelPath}
+                    stroke={colors.accent}
+                    strokeWidth={12}
+                    strokeLinecap="round"
+                />
+            </Svg>
+        </>
     )
 }
 

@@ -5,6 +5,7 @@ import { radii, spacing } from '@tonefall/theme/metrics'
 import type { SpectrumPeak } from '@tonefall/types/analyzer'
 import type { PlotPoint } from '@tonefall/types/plots'
 import { clamp } from '@tonefall/utils/clamp'
+import { getFrequencyFractionDigits } from '@tonefall/utils/frequency-axis'
 import { TOP_OVERLAY_HEIGHT } from '@tonefall/utils/plot-area'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
@@ -84,7 +85,7 @@ const PeakMarker: React.FC<PeakMarkerProps> = ({
                     {t('plots.spectrum.peak', {
                         frequency: formatNumber(
                             peak.frequencyHz,
-                            peak.frequencyHz < 1000 ? 1 : 0,
+                            getFrequencyFractionDigits(peak.frequencyHz),
                         ),
                         level: formatNumber(peak.levelDb),
                     })}

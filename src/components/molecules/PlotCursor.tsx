@@ -5,6 +5,7 @@ import { useTheme } from '@tonefall/hooks/useTheme'
 import { radii, spacing } from '@tonefall/theme/metrics'
 import type { PlotPoint, PlotSize } from '@tonefall/types/plots'
 import { clamp } from '@tonefall/utils/clamp'
+import { getFrequencyFractionDigits } from '@tonefall/utils/frequency-axis'
 import { findNearestNote, formatNoteName } from '@tonefall/utils/notes'
 import { TOP_OVERLAY_HEIGHT } from '@tonefall/utils/plot-area'
 import React from 'react'
@@ -29,7 +30,10 @@ interface PlotCursorProps {
     timeText?: string
 }
 
-function placeNearFinger({ x, y }: PlotPoint, { height }: PlotSize): PlotPoint {
+function getPositionNearFinger(
+    { x, y }: PlotPoint,
+    { height }: PlotSize,
+): PlotPoint {
     const yAbove = y - FINGER_CLEARANCE - READOUT_SIZE.height
     const yBelow = clamp(
         y + FINGER_CLEARANCE,
@@ -42,7 +46,7 @@ function placeNearFinger({ x, y }: PlotPoint, { height }: PlotSize): PlotPoint {
     }
 }
 
-function placeAtTop({ x }: PlotPoint, { width }: PlotSize): PlotPoint {
+function getPositionAtTop({ x }: PlotPoint, { width }: PlotSize): PlotPoint {
     return {
         x: x < width / 2 ? x + RING_SIZE : x - RING_SIZE - READOUT_SIZE.width,
         y: TOP_OVERLAY_HEIGHT,
@@ -65,7 +69,10 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
     const { noteName, offsetCents } = findNearestNote(frequencyHz, a4Hz)
     const isMeasured = levelDb !== null && levelDb > DIGITAL_SILENCE_LEVEL_DB
     const frequencyText = t('plots.frequency', {
-        frequency: formatNumber(frequencyHz, frequencyHz < 1000 ? 1 : 0),
+        frequency: formatNumber(
+            frequencyHz,
+            getFrequencyFractionDigits(frequencyHz),
+        ),
     })
     const levelText = t('plots.level', {
         level: formatNumber(isMeasured ? levelDb : null, 1),
@@ -75,8 +82,10 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
         cents: formatSignedNumber(offsetCents),
     })
 
-    const placeReadout = isReadoutAtTop ? placeAtTop : placeNearFinger
-    const { x: readoutX, y: top } = placeReadout({ x, y }, size)
+    const getReadoutPosition = isReadoutAtTop
+        ? getPositionAtTop
+        : getPositionNearFinger
+    const { x: readoutX, y: top } = getReadoutPosition({ x, y }, size)
     const left = clamp(
         readoutX,
         spacing.xs,

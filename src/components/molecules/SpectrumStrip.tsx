@@ -33,7 +33,7 @@ const SpectrumStrip: React.FC<SpectrumStripProps> = ({
         [axis, height],
     )
 
-    const draw = useCallback(() => {
+    const drawStrip = useCallback(() => {
         const { history } = spectrogramEngine
         const frameIndex = history.getNewestIndex() - rewindFrameCount
         if (history.hasFrame(frameIndex)) {
@@ -47,7 +47,7 @@ const SpectrumStrip: React.FC<SpectrumStripProps> = ({
             )
         }
     }, [columns, height, path, rewindFrameCount, spectrogramEngine])
-    usePlotDrawing(draw, isVisible)
+    usePlotDrawing(drawStrip, isVisible)
 
     return (
         <Svg width={SPECTRUM_STRIP_WIDTH} height={height}>

@@ -51,7 +51,7 @@ const SpectrumTraces: React.FC<SpectrumTracesProps> = ({
         [axis, width],
     )
 
-    const draw = useCallback(() => {
+    const drawTraces = useCallback(() => {
         spectrum.update()
         livePath.set(
             createSpectrumPath(columns, spectrum.displayedPowers, levelAxis, {
@@ -83,7 +83,7 @@ const SpectrumTraces: React.FC<SpectrumTracesProps> = ({
         spectrum,
         width,
     ])
-    usePlotDrawing(draw, isVisible)
+    usePlotDrawing(drawTraces, isVisible)
 
     const readPeak = useCallback(() => {
         const peak = spectrum.findMeasuredPeak(axis)

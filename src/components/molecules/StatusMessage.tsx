@@ -1,6 +1,7 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import type { IconName } from '@tonefall/components/atoms/Icon'
 import IconBadge from '@tonefall/components/atoms/IconBadge'
+import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -23,6 +24,7 @@ const StatusMessage: React.FC<StatusMessageProps> = ({
         <AppText
             role="heading"
             variant="heading"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
             style={[styles.text, styles.title]}
         >
             {title}

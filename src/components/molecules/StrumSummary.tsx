@@ -1,5 +1,6 @@
 import Card from '@tonefall/components/atoms/Card'
 import IconBadge from '@tonefall/components/atoms/IconBadge'
+import { useAnnouncement } from '@tonefall/hooks/useAnnouncement'
 import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { GuitarStringReading } from '@tonefall/types/pitch'
@@ -46,6 +47,9 @@ const StrumSummary: React.FC<StrumSummaryProps> = ({ readings }) => {
         }
     }
 
+    const texts = getTexts()
+    useAnnouncement(offsetsCents.length > 0 ? texts.title : null)
+
     return (
         <Card
             accessible
@@ -53,7 +57,7 @@ const StrumSummary: React.FC<StrumSummaryProps> = ({ readings }) => {
             style={[styles.card, isLandscape && styles.growing]}
         >
             <ListRow
-                {...getTexts()}
+                {...texts}
                 leading={
                     isAllInTune ? (
                         <IconBadge icon="check-all" color={colors.success} />

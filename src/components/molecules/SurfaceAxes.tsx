@@ -6,7 +6,6 @@ import {
     SURFACE_FRAME_COUNT,
     type SurfaceProjection,
 } from '@tonefall/dsp/plots/surface-projection'
-import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { usePlotTicks } from '@tonefall/hooks/usePlotTicks'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type {
@@ -46,8 +45,8 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
 }) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const { formatNumber } = useFormatters()
-    const { createFrequencyTicks, createLevelTicks } = usePlotTicks()
+    const { createFrequencyTicks, createLevelTicks, formatAgeTick } =
+        usePlotTicks()
     const { area, peakHeight } = projection
     const projectFront = (x: number, y: number): PlotPoint =>
         projection.projectPoint(x, y, 0)
@@ -69,13 +68,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
     const timeTicks = AGES_SEC.map(ageSec => {
         const ageFrames = ageSec / HOP_DURATION_SEC
         const { y } = projection.projectPoint(1, 0, ageFrames)
-        const label =
-            ageSec === 0
-                ? t('common.now')
-                : t('common.duration.seconds', {
-                      seconds: formatNumber(-ageSec),
-                  })
-        return { ageFrames, position: y, label }
+        return { ageFrames, position: y, label: formatAgeTick(ageSec) }
     })
 
     const gridLines = [

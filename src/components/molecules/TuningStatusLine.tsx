@@ -2,6 +2,7 @@ import AppText from '@tonefall/components/atoms/AppText'
 import Icon from '@tonefall/components/atoms/Icon'
 import { useCaptureState } from '@tonefall/hooks/useCaptureState'
 import { useTheme } from '@tonefall/hooks/useTheme'
+import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import { TUNING_APPEARANCES } from '@tonefall/theme/tuning-appearance'
 import type { TuningStatus } from '@tonefall/utils/tuning'
@@ -31,7 +32,15 @@ const TuningStatusLine: React.FC<TuningStatusLineProps> = ({ status }) => {
     return (
         <View style={styles.row}>
             <Icon name={icon} size={20} color={colors[color]} />
-            <AppText variant="rowTitle" color={color} style={styles.text}>
+            <AppText
+                variant="rowTitle"
+                color={color}
+                // A second line would resize the dial whenever the status changes.
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                style={styles.text}
+            >
                 {t(`tuner.status.${shownStatus}`)}
             </AppText>
         </View>

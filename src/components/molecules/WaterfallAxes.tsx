@@ -1,6 +1,5 @@
 import HorizontalAxis from '@tonefall/components/atoms/HorizontalAxis'
 import VerticalAxis from '@tonefall/components/atoms/VerticalAxis'
-import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { usePlotTicks } from '@tonefall/hooks/usePlotTicks'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { WaterfallViewport } from '@tonefall/hooks/useWaterfallPicture'
@@ -31,8 +30,7 @@ const WaterfallAxes: React.FC<WaterfallAxesProps> = ({
 }) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
-    const { formatTrimmedNumber } = useFormatters()
-    const { createFrequencyTicks } = usePlotTicks()
+    const { createFrequencyTicks, formatAgeTick } = usePlotTicks()
     const { width } = viewport.size
     const durationSec = viewport.visibleFrameCount * HOP_DURATION_SEC
     const rewindSec = viewport.rewindFrameCount * HOP_DURATION_SEC
@@ -47,12 +45,7 @@ const WaterfallAxes: React.FC<WaterfallAxesProps> = ({
         width / TIME_TICK_SPACING,
     ).map(ageSec => ({
         position: area.right - (width * (ageSec - rewindSec)) / durationSec,
-        label:
-            ageSec === 0
-                ? t('common.now')
-                : t('common.duration.seconds', {
-                      seconds: formatTrimmedNumber(-ageSec),
-                  }),
+        label: formatAgeTick(ageSec),
     }))
     const gridLines = frequencyTicks
         .filter(({ label }) => label !== '')

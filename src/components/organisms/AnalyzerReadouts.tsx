@@ -6,19 +6,24 @@ import { useLevelReading } from '@tonefall/hooks/useLevelReading'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { NO_VALUE } from '@tonefall/i18n/formatters'
 import { spacing } from '@tonefall/theme/metrics'
+import { getFrequencyFractionDigits } from '@tonefall/utils/frequency-axis'
 import { findNearestNote, formatNoteName } from '@tonefall/utils/notes'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+
+/** The width of each longest reading. The readouts share the row in these proportions. */
+const STACKED_WIDTHS = { level: 100, peak: 108, pitch: 100 }
+const SINGLE_LINE_WIDTHS = { level: 188, peak: 144, pitch: 184 }
 
 interface AnalyzerReadoutsProps {
     isVisible: boolean
-    style?: StyleProp<ViewStyle>
+    isSingleLine: boolean
 }
 
 const AnalyzerReadouts: React.FC<AnalyzerReadoutsProps> = ({
     isVisible,
-    style,
+    isSingleLine,
 }) => {
     const { t } = useTranslation()
     const { formatNumber, formatSignedNumber } = useFormatters()
@@ -36,9 +41,10 @@ const AnalyzerReadouts: React.FC<AnalyzerReadoutsProps> = ({
         isVisible,
     )
     const note = pitchHz === null ? null : findNearestNote(pitchHz, a4Hz)
+    const widths = isSingleLine ? SINGLE_LINE_WIDTHS : STACKED_WIDTHS
 
     return (
-        <View style={[styles.row, style]}>
+        <View style={styles.row}>
             <Readout
                 label={t(
                     isOverloaded
@@ -53,17 +59,23 @@ const AnalyzerReadouts: React.FC<AnalyzerReadoutsProps> = ({
                 value={formatNumber(levelDbA, 1)}
                 unit="dBA"
                 color={isOverloaded ? 'error' : 'text'}
-                style={styles.readout}
+                isSingleLine={isSingleLine}
+                style={{ flex: widths.level }}
             />
             <Readout
                 label={t('analyzer.readouts.peak')}
                 value={formatNumber(peakHz)}
                 unit="Hz"
-                style={styles.readout}
+                isSingleLine={isSingleLine}
+                style={{ flex: widths.peak }}
             />
             <Readout
                 label={t('analyzer.readouts.pitch')}
-                detail={note ? `${formatNumber(pitchHz, 1)} Hz` : undefined}
+                detail={
+                    pitchHz === null
+                        ? undefined
+                        : `${formatNumber(pitchHz, getFrequencyFractionDigits(pitchHz))} Hz`
+                }
                 value={note ? formatNoteName(note.noteName) : NO_VALUE}
                 unit={
                     note
@@ -71,7 +83,8 @@ const AnalyzerReadouts: React.FC<AnalyzerReadoutsProps> = ({
                         : undefined
                 }
                 color="secondaryAccent"
-                style={styles.readout}
+                isSingleLine={isSingleLine}
+                style={{ flex: widths.pitch }}
             />
         </View>
     )
@@ -84,7 +97,6 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.lg,
         paddingRight: spacing.xs,
     },
-    readout: { flex: 1 },
 })
 
 export default AnalyzerReadouts

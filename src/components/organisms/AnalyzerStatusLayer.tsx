@@ -8,14 +8,12 @@ import type { AnalyzerView } from '@tonefall/models/settings'
 import { darkColors } from '@tonefall/theme/colors'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { radii, spacing } from '@tonefall/theme/metrics'
+import { VERTICAL_AXIS_WIDTH } from '@tonefall/utils/plot-area'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import CaptureNotice from './CaptureNotice'
-
-/** Leaves the plots' vertical axis uncovered. */
-const AXIS_CLEARANCE = 56
 
 interface AnalyzerStatusLayerProps {
     view: AnalyzerView
@@ -72,15 +70,15 @@ const styles = StyleSheet.create({
     layer: {
         position: 'absolute',
         top: spacing.md,
-        left: AXIS_CLEARANCE,
+        left: VERTICAL_AXIS_WIDTH + spacing.xs,
         right: spacing.md,
         pointerEvents: 'none',
     },
     notice: {
         position: 'absolute',
-        top: spacing.sm,
-        left: spacing.sm,
-        right: spacing.sm,
+        top: spacing.xs,
+        left: spacing.xs,
+        right: spacing.xs,
     },
     statusChip: {
         alignSelf: 'flex-end',

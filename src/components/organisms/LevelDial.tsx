@@ -9,7 +9,7 @@ import { useCalibration } from '@tonefall/hooks/useCalibration'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { darkColors } from '@tonefall/theme/colors'
-import { MIN_TOUCH_TARGET } from '@tonefall/theme/metrics'
+import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
 import type { LevelReading } from '@tonefall/types/analyzer'
 import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -123,13 +123,13 @@ const LevelDial: React.FC<LevelDialProps> = ({
 }
 
 const styles = StyleSheet.create({
-    dial: { flexGrow: 3, minHeight: 156, marginBottom: 4 },
+    dial: { flexGrow: 3, minHeight: 156, marginBottom: spacing.sm },
     centered: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     figures: { position: 'absolute', alignItems: 'center' },
     weighting: {
         height: MIN_TOUCH_TARGET,
-        marginTop: -8,
-        paddingLeft: 12,
+        marginTop: -spacing.sm,
+        paddingLeft: spacing.md,
         flexDirection: 'row',
         alignItems: 'center',
     },

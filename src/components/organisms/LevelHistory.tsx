@@ -2,6 +2,7 @@ import { HORIZONTAL_AXIS_HEIGHT } from '@tonefall/components/atoms/HorizontalAxi
 import SizedView from '@tonefall/components/atoms/SizedView'
 import LevelChart from '@tonefall/components/molecules/LevelChart'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
+import { usePlotTicks } from '@tonefall/hooks/usePlotTicks'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { convertToLevelPoints, splitAtGaps } from '@tonefall/utils/level-series'
 import { extent } from 'd3-array'
@@ -23,6 +24,7 @@ interface LevelHistoryProps {
 const LevelHistory: React.FC<LevelHistoryProps> = ({ latestSampleTime }) => {
     const { t } = useTranslation()
     const { formatNumber } = useFormatters()
+    const { formatAgeTick } = usePlotTicks()
     const { analyzerEngine } = useRuntime()
     const endMs = latestSampleTime ? Date.parse(latestSampleTime) : 0
     const points = convertToLevelPoints(
@@ -60,7 +62,7 @@ const LevelHistory: React.FC<LevelHistoryProps> = ({ latestSampleTime }) => {
                 )
                 const timeTicks = TICK_AGES_SEC.map(ageSec => ({
                     position: getX(endMs - 1000 * ageSec),
-                    label: `${formatNumber(-ageSec)} s`,
+                    label: formatAgeTick(ageSec),
                 }))
                 return (
                     <Svg width={width} height={height}>

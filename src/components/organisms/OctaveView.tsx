@@ -1,11 +1,12 @@
 import AppText from '@tonefall/components/atoms/AppText'
-import PlotButton from '@tonefall/components/atoms/PlotButton'
 import SwitchIndicator from '@tonefall/components/atoms/SwitchIndicator'
 import Touchable from '@tonefall/components/atoms/Touchable'
 import BandChart from '@tonefall/components/molecules/BandChart'
+import PeakHoldButton from '@tonefall/components/molecules/PeakHoldButton'
 import PlotPage from '@tonefall/components/molecules/PlotPage'
 import { useBandLevels } from '@tonefall/hooks/useBandLevels'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
+import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
@@ -22,7 +23,8 @@ const OctaveView: React.FC<OctaveViewProps> = ({ isVisible }) => {
     const { t } = useTranslation()
     const { formatNumber, formatTrimmedNumber } = useFormatters()
     const [resolution, setResolution] = useSetting('bandResolution')
-    const { levels, resetPeaks } = useBandLevels(resolution, isVisible)
+    const { readLevels, resetPeaks } = useBandLevels(resolution, isVisible)
+    const levels = usePlotReading(readLevels, isVisible)
     const isThirdOctave = resolution === 'thirdOctave'
     const loudestIndex = maxIndex(levels.levelsDb)
     const loudestLevelDb = levels.levelsDb[loudestIndex]
@@ -41,19 +43,12 @@ const OctaveView: React.FC<OctaveViewProps> = ({ isVisible }) => {
                     <BandChart
                         size={size}
                         levels={levels}
+                        readLevels={readLevels}
                         isVisible={isVisible}
                     />
                 </View>
             )}
-            legend={
-                <PlotButton
-                    icon="restore"
-                    color="secondaryAccent"
-                    label={t('plots.spectrum.peakHold')}
-                    accessibilityLabel={t('plots.spectrum.resetPeakHold')}
-                    onPress={resetPeaks}
-                />
-            }
+            legend={<PeakHoldButton onReset={resetPeaks} />}
             controls={
                 <Touchable
                     role="switch"

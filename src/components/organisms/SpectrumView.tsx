@@ -1,12 +1,11 @@
-import PlotButton from '@tonefall/components/atoms/PlotButton'
 import FrequencyAxisControls from '@tonefall/components/molecules/FrequencyAxisControls'
+import PeakHoldButton from '@tonefall/components/molecules/PeakHoldButton'
 import PlotPage from '@tonefall/components/molecules/PlotPage'
 import { AveragedSpectrum } from '@tonefall/engine/plots/averaged-spectrum'
 import { useFrequencyZoom } from '@tonefall/hooks/useFrequencyZoom'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import React, { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import SpectrumPlot from './SpectrumPlot'
 
@@ -15,7 +14,6 @@ interface SpectrumViewProps {
 }
 
 const SpectrumView: React.FC<SpectrumViewProps> = ({ isVisible }) => {
-    const { t } = useTranslation()
     const { spectrogramEngine } = useRuntime()
     const [scale, setScale] = useSetting('spectrumScale')
     const zoom = useFrequencyZoom(scale)
@@ -39,15 +37,7 @@ const SpectrumView: React.FC<SpectrumViewProps> = ({ isVisible }) => {
                     isVisible={isVisible}
                 />
             )}
-            legend={
-                <PlotButton
-                    icon="restore"
-                    color="secondaryAccent"
-                    label={t('plots.spectrum.peakHold')}
-                    accessibilityLabel={t('plots.spectrum.resetPeakHold')}
-                    onPress={resetHold}
-                />
-            }
+            legend={<PeakHoldButton onReset={resetHold} />}
             controls={
                 <FrequencyAxisControls
                     scale={scale}

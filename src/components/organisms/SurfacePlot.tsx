@@ -60,6 +60,8 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
         [spectrogramEngine],
     )
     const levelAxis = usePlotReading(readLevelAxis, isVisible)
+    // Each new tilt rebuilds the whole mesh, so a drag applies it in whole degrees.
+    const roundedTiltDeg = Math.round(tiltDeg)
     const projection = useMemo(() => {
         const area = {
             left: VERTICAL_AXIS_WIDTH,
@@ -67,8 +69,8 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
             right: size.width - VERTICAL_AXIS_WIDTH,
             bottom: size.height - HORIZONTAL_AXIS_HEIGHT,
         }
-        return new SurfaceProjection(area, tiltDeg)
-    }, [size, tiltDeg])
+        return new SurfaceProjection(area, roundedTiltDeg)
+    }, [size, roundedTiltDeg])
     const slices = useMemo(
         () => new SurfaceSlices(spectrogramEngine.history, axis),
         [axis, spectrogramEngine],
@@ -84,7 +86,7 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
     )
     useEffect(() => () => renderer.dispose(), [renderer])
 
-    const draw = useCallback(
+    const drawSurface = useCallback(
         () =>
             showPicture(
                 renderer.record(
@@ -95,7 +97,7 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
             ),
         [colormap, renderer, showPicture, slices, spectrogramEngine],
     )
-    usePlotDrawing(draw, isVisible)
+    usePlotDrawing(drawSurface, isVisible)
 
     const changeTilt = (changeDeg: number): void =>
         setTiltDeg(currentDeg =>
@@ -128,7 +130,7 @@ const SurfacePlot: React.FC<SurfacePlotProps> = ({ size, axis, isVisible }) => {
                     ),
                 })}
                 aria-valuetext={t('plots.surface.tilt', {
-                    angle: Math.round(tiltDeg),
+                    angle: roundedTiltDeg,
                 })}
                 accessibilityActions={ADJUSTMENT_ACTIONS}
                 onAccessibilityAction={runAction}

@@ -33,6 +33,7 @@ const SurfaceView: React.FC<SurfaceViewProps> = ({ isVisible }) => {
                         variant="footnote"
                         color="mutedText"
                         numberOfLines={2}
+                        adjustsFontSizeToFit
                         allowFontScaling={false}
                         style={styles.hint}
                     >

@@ -67,7 +67,7 @@ const WaveformPlot: React.FC<WaveformPlotProps> = ({
     }
     const { width, height } = getAreaSize(area)
 
-    const draw = useCallback(() => {
+    const drawWaveform = useCallback(() => {
         const { recentSamples, history } = spectrogramEngine
         const gain = convertDbToGain(
             offsetsDb[analyzerEngine.getMicrophoneId()] ?? 0,
@@ -98,7 +98,7 @@ const WaveformPlot: React.FC<WaveformPlotProps> = ({
         spectrogramEngine,
         width,
     ])
-    usePlotDrawing(draw, isVisible)
+    usePlotDrawing(drawWaveform, isVisible)
 
     const readLimitPa = useCallback(
         () => amplitudeScale.getLimitPa(),
