@@ -117,12 +117,12 @@ const styles = StyleSheet.create({
         alignSelf: 'center',
         gap: spacing.sm,
     },
-    previewPane: { flex: 3 },
+    previewPane: { flex: 5 },
     // Gives the preview and the live spectrogram similar proportions.
-    livePreviewPane: { flex: 4 },
+    livePreviewPane: { flex: 7 },
     pane: { flex: 1, gap: spacing.sm, overflow: 'hidden' },
     // On a tablet, the preview takes the remaining height.
-    lowerPane: { flex: 5, maxHeight: 520 },
+    lowerPane: { flex: 9, maxHeight: 520 },
     notice: { flexGrow: 0 },
 })
 

@@ -21,8 +21,8 @@ const LAYERS = [
         strokes: [
             { frameIndex: 2, width: 2, opacity: 0.12 },
             { frameIndex: 1, width: 2, opacity: 0.26 },
-            { frameIndex: 0, width: 14, opacity: 0.06 },
-            { frameIndex: 0, width: 8, opacity: 0.13 },
+            { frameIndex: 0, width: 14, opacity: 0.09 },
+            { frameIndex: 0, width: 8, opacity: 0.18 },
             { frameIndex: 0, width: 3.8, opacity: 0.5 },
         ],
     },

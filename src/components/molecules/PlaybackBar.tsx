@@ -2,6 +2,7 @@ import { NavigationRouteContext } from '@react-navigation/native'
 import AppText from '@tonefall/components/atoms/AppText'
 import Icon from '@tonefall/components/atoms/Icon'
 import OutlinedChip from '@tonefall/components/atoms/OutlinedChip'
+import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
 import { usePlaybackState } from '@tonefall/hooks/usePlaybackState'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import { useSetting } from '@tonefall/hooks/useSetting'
@@ -21,6 +22,7 @@ interface PlaybackBarProps {
 const PlaybackBar: React.FC<PlaybackBarProps> = ({ bottomInset }) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
+    const verticalMargin = useIsLandscape() ? 0 : spacing.sm
     const { playbackEngine } = useRuntime()
     // `useRoute` would throw on the recovery screen, which is outside the navigator.
     const routeName = useContext(NavigationRouteContext)?.name
@@ -40,7 +42,8 @@ const PlaybackBar: React.FC<PlaybackBarProps> = ({ bottomInset }) => {
             style={[
                 styles.bar,
                 {
-                    marginBottom: spacing.sm + bottomInset,
+                    marginTop: verticalMargin,
+                    marginBottom: verticalMargin + bottomInset,
                     backgroundColor: colors.surface,
                     borderColor: colors.divider,
                 },
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.md,
-        margin: spacing.sm,
+        marginHorizontal: spacing.sm,
         paddingLeft: spacing.md,
         paddingRight: spacing.xs,
         borderWidth: 1,

@@ -9,16 +9,13 @@ import {
     VARIATION_RANGE,
 } from '@tonefall/dsp/room-test-figures'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
-import { useScaledWindowWidth } from '@tonefall/hooks/useScaledWindowWidth'
 import type { RoomTestResult } from '@tonefall/models/room-test'
+import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Divider } from 'react-native-paper'
-
-/** Below this scaled window width, the figures are stacked. */
-const MIN_ROW_WIDTH = 280
 
 const FIGURES = [
     {
@@ -50,7 +47,6 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
     const { t } = useTranslation()
     const { formatDay, formatFrequencyRange, formatNumber, formatTime } =
         useFormatters()
-    const isStacked = useScaledWindowWidth() < MIN_ROW_WIDTH
 
     const describeRun = (
         run: 'latest' | 'previous',
@@ -64,10 +60,10 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
 
     return (
         <Card style={styles.card}>
-            <View style={isStacked ? styles.stack : styles.row}>
+            <View style={styles.figures}>
                 {FIGURES.map(
                     ({ name, getValue, range, unit, fractionDigitCount }) => (
-                        <View key={name} style={!isStacked && styles.column}>
+                        <View key={name} style={styles.figure}>
                             <Readout
                                 label={t(`roomTest.figures.${name}`)}
                                 value={formatNumber(
@@ -77,11 +73,20 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
                                 unit={unit}
                                 color="accent"
                             />
-                            <AppText variant="footnote" color="mutedText">
+                            <AppText
+                                variant="footnote"
+                                color="mutedText"
+                                maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                            >
                                 {formatFrequencyRange(range)}
                             </AppText>
                             {previous && (
-                                <AppText variant="caption">
+                                <AppText
+                                    variant="caption"
+                                    maxFontSizeMultiplier={
+                                        MAX_CHROME_FONT_SCALE
+                                    }
+                                >
                                     {t('roomTest.figures.previous', {
                                         value: `${formatNumber(getValue(previous), fractionDigitCount)} ${unit}`,
                                     })}
@@ -106,9 +111,8 @@ const RoomTestFigures: React.FC<RoomTestFiguresProps> = ({
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    stack: { gap: spacing.md },
-    row: { flexDirection: 'row', gap: spacing.md },
-    column: { flex: 1 },
+    figures: { flexDirection: 'row', gap: spacing.md },
+    figure: { flex: 1 },
 })
 
 export default RoomTestFigures

@@ -68,7 +68,8 @@ const WaveformPicker: React.FC<WaveformPickerProps> = ({
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1 },
+    // The narrow padding keeps a label of seven full-width characters on one line.
+    tile: { flexGrow: 1, paddingHorizontal: 2 },
     link: {
         alignItems: 'center',
         justifyContent: 'center',
