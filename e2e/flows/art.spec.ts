@@ -1,10 +1,12 @@
 import { createDrawingFile, importImageFile } from '../art-files'
+import { installAudioClock, pauseAudioClock } from '../audio-clock'
 import { expect, test } from '../preview'
 
 test('an imported drawing plays after the warning and survives a relaunch', async ({
     preview,
     page,
 }) => {
+    await installAudioClock(page)
     await preview.open({ source: 'silence' })
     await preview.pressTab('Art')
 
@@ -18,12 +20,15 @@ test('an imported drawing plays after the warning and survives a relaunch', asyn
     ).toBeVisible()
 
     await preview.pressButton('Play')
+    await pauseAudioClock(page)
     await preview.pressButton('Play now')
     await expect(page.getByText('What the microphone hears')).toBeVisible()
+    await page.clock.runFor(1500)
     await expect(
         preview.getControl('progressbar', 'Playback progress'),
-    ).toHaveAttribute('aria-valuenow', /[1-8]/)
+    ).toHaveAttribute('aria-valuenow', '1')
 
+    await page.clock.resume()
     await page.reload()
     await preview.pressTab('Art')
     await expect(preview.getControl('radio', 'Hello')).toBeVisible()

@@ -1,3 +1,4 @@
+import { installAudioClock, pauseAudioClock } from '../audio-clock'
 import { expect, test } from '../preview'
 
 test('plays a typed frequency, which the analyzer then measures', async ({
@@ -19,16 +20,19 @@ test('plays a typed frequency, which the analyzer then measures', async ({
     await expect(page.getByLabel(/^Peak 1,(499|500|501) Hz/)).toBeVisible()
 })
 
-test('stops by itself at the end of a sweep', async ({ preview }) => {
+test('stops by itself at the end of a sweep', async ({ preview, page }) => {
+    await installAudioClock(page)
     await preview.open({ source: 'silence' })
     await preview.pressTab('Generator')
     await preview.getControl('radio', 'Sweep').click()
     await preview.pressButton(/^Duration/)
-    await preview.getControl('textbox', 'Duration').fill('3')
+    await preview.getControl('textbox', 'Duration').fill('1')
     await preview.pressButton('Done')
-
+    await pauseAudioClock(page)
     await preview.pressButton('Play')
-
     await expect(preview.getControl('button', 'Stop')).toBeVisible()
+
+    await page.clock.resume()
+
     await expect(preview.getControl('button', 'Play')).toBeVisible()
 })

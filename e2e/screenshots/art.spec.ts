@@ -1,23 +1,19 @@
 import { createBlackPngFile } from '../../test/image-files'
 import { createDrawingFile, importImageFile } from '../art-files'
+import { installAudioClock, pauseAudioClock } from '../audio-clock'
 import { expect, type Preview, test } from '../preview'
 
-async function startPlayback(preview: Preview) {
+/** Leaves the audio clock paused, `positionSec` into the picture. */
+async function playUntil(preview: Preview, positionSec: number) {
     await preview.pressButton('Play')
+    await pauseAudioClock(preview.page)
     await preview.pressButton('Play now')
+    await preview.getControl('progressbar', 'Playback progress').waitFor()
+    await preview.page.clock.runFor(1000 * positionSec)
 }
 
-async function waitUntilPlayed({ page }: Preview, positionSec: number) {
-    await page.waitForFunction(
-        minSec =>
-            Number(
-                document.querySelector('[role=progressbar]')?.ariaValueNow,
-            ) >= minSec,
-        positionSec,
-    )
-}
-
-test('art: shapes and playback', async ({ preview }) => {
+test('art: shapes and playback', async ({ preview, page }) => {
+    await installAudioClock(page)
     await preview.open({ source: 'silence' })
     await preview.pressTab('Art')
     await preview.saveScreenshot('art-full-range')
@@ -25,17 +21,17 @@ test('art: shapes and playback', async ({ preview }) => {
     await preview.saveScreenshot('art')
     await preview.pressButton('Play')
     await preview.saveScreenshot('art-volume-warning')
-    await preview.pressButton('Play now')
-    await waitUntilPlayed(preview, 4)
+    await preview.pressButton('Cancel')
+
+    await playUntil(preview, 4.6)
     await preview.saveScreenshot('art-playing')
-    await expect(preview.getControl('button', 'Play')).toBeVisible()
-    await startPlayback(preview)
-    await waitUntilPlayed(preview, 1)
     await preview.control('interruptPlayback', 'headphonesUnplugged')
+    await page.clock.resume()
     await preview.saveScreenshot('art-paused')
-    await startPlayback(preview)
-    await waitUntilPlayed(preview, 1)
+
+    await playUntil(preview, 0.1)
     await preview.control('interruptPlayback', 'error')
+    await page.clock.resume()
     await preview.saveScreenshot('art-failed')
 })
 
@@ -72,7 +68,11 @@ test('art: imports', async ({ preview }) => {
     await preview.saveScreenshot('art-delete')
 })
 
-test('art: light theme, denied microphone and sizes', async ({ preview }) => {
+test('art: light theme, denied microphone and sizes', async ({
+    preview,
+    page,
+}) => {
+    await installAudioClock(page)
     await preview.open({
         permission: 'blocked',
         storedData: {
@@ -85,9 +85,9 @@ test('art: light theme, denied microphone and sizes', async ({ preview }) => {
     })
     await preview.pressTab('Art')
     await preview.getControl('radio', 'Cat').click()
-    await startPlayback(preview)
-    await waitUntilPlayed(preview, 2)
+    await playUntil(preview, 2.5)
     await preview.saveScreenshot('art-playing-denied')
+    await page.clock.resume()
     await importImageFile(
         preview,
         'A greeting for the spectrogram.png',

@@ -1,20 +1,19 @@
-import { analyzeRoomCapture } from '@tonefall/engine/room-analysis'
-
-import { roomTestFactory } from '../../test/factories/room-test-factory'
 import { createSine } from '../../test/signals/basic-signals'
+import { installAudioClock } from '../audio-clock'
 import { test } from '../preview'
-import { openRoomTest, simulateRoom, startRoomTest } from '../room-test-steps'
+import {
+    finishRoomTest,
+    measureSimulatedRoom,
+    openRoomTest,
+    simulateRoom,
+    startRoomTest,
+} from '../room-test-steps'
 
-async function measureSimulatedRoom(
-    seed: number,
-    reverberationTimeSec: number,
-) {
-    return roomTestFactory.build(
-        await analyzeRoomCapture(simulateRoom(seed, reverberationTimeSec)),
-    )
-}
+/** Ends within the silence before the sweep. */
+const DIALOG_FADE_MS = 300
 
-test('room test run', async ({ preview }) => {
+test('room test run', async ({ preview, page }) => {
+    await installAudioClock(page)
     await preview.open({ source: 'silence' })
     await openRoomTest(preview)
     await preview.saveScreenshot('room-test-instructions')
@@ -24,8 +23,10 @@ test('room test run', async ({ preview }) => {
     await preview.pressButton('Cancel')
 
     await startRoomTest(preview, simulateRoom(1, 0.8))
+    await preview.control('skipAhead', 4)
+    await page.clock.runFor(DIALOG_FADE_MS)
     await preview.saveScreenshot('room-test-measuring')
-    await preview.control('skipAhead', 9)
+    await finishRoomTest(preview)
     await preview.getControl('button', 'Measure again').waitFor()
     await preview.saveScreenshot('room-test-first-result')
 
@@ -33,6 +34,7 @@ test('room test run', async ({ preview }) => {
         preview,
         createSine(1000, { durationSec: 1, rms: 0.71 }),
     )
+    await finishRoomTest(preview)
     await preview.getControl('button', 'Try again').waitFor()
     await preview.saveScreenshot('room-test-clipping')
 
