@@ -1,5 +1,5 @@
 import { GuitarStringTracker } from '@tonefall/engine/guitar-string-tracker'
-import { range, transpose } from 'd3-array'
+import { cross, range, transpose } from 'd3-array'
 
 import {
     get95thPercentile,
@@ -15,6 +15,7 @@ import {
 } from '../../test/signals/basic-signals'
 import {
     addNoise,
+    createStringTone,
     createStrum,
     delaySignal,
 } from '../../test/signals/string-signals'
@@ -72,6 +73,28 @@ describe('accuracy', () => {
         ).toEqual(matchOffsets(offsetsCents))
     })
 
+    it.each(cross(range(6), [-150, 120]))(
+        'holds when string index %d is %d cents off',
+        (stringIndex, offsetCents) => {
+            const offsetsCents = OFFSETS_CENTS.with(stringIndex, offsetCents)
+
+            expect(
+                trackGuitarStrings(createStrum(offsetsCents, { seed: 1 })),
+            ).toEqual(matchOffsets(offsetsCents))
+        },
+    )
+
+    it('holds for an E2 whose fundamental the microphone removes', () => {
+        const tone = createStringTone(82.407, {
+            durationSec: 2.2,
+            amplitudes: [0, 1, 0.6, 0.4, 0.3, 0.2],
+        })
+
+        expect(trackGuitarStrings(addNoise(tone, 30, 1))).toEqual(
+            matchOffsets(NOT_HEARD.with(0, 0)),
+        )
+    })
+
     it('holds for a quiet strum', () => {
         const strum = scaleSignal(createStrum(OFFSETS_CENTS, { seed: 1 }), -50)
 
@@ -91,6 +114,40 @@ describe('undetected strings', () => {
         'include string index %d when the strum omits it',
         stringIndex => {
             const offsetsCents = OFFSETS_CENTS.with(stringIndex, null)
+
+            expect(
+                trackGuitarStrings(
+                    addNoise(createStrum(offsetsCents, { seed: 1 }), 30, 1),
+                ),
+            ).toEqual(matchOffsets(offsetsCents))
+        },
+    )
+
+    it.each([4, 5])(
+        'include an omitted string index %d although lower strings in tune have all its partials',
+        stringIndex => {
+            const offsetsCents = [0, 0, 0, 0, 0, 0].with(stringIndex, null)
+
+            const readingsCents = range(12).map(
+                seed =>
+                    trackGuitarStrings(
+                        addNoise(createStrum(offsetsCents, { seed }), 30, seed),
+                    )[stringIndex],
+            )
+
+            expect(readingsCents).toEqual(Array(12).fill(null))
+        },
+    )
+
+    it.each([
+        [2, 190],
+        [3, 190],
+        [4, -190],
+        [5, -190],
+    ])(
+        'include the string an octave below when only string index %d sounds, %d cents off',
+        (stringIndex, offsetCents) => {
+            const offsetsCents = NOT_HEARD.with(stringIndex, offsetCents)
 
             expect(
                 trackGuitarStrings(

@@ -1,99 +1,93 @@
-import { getIntervalCents } from '@tonefall/utils/notes'
-import { median, sum } from 'd3-array'
+import { max, sum } from 'd3-array'
 
-import type { PartialCandidate } from './partial-series'
+import type { PartialCandidate } from './partial-candidates'
 
-/** The lowest partials, whose collisions are resolved and that count as evidence of a string. */
-export const RESOLVED_PARTIAL_COUNT = 3
-/** Partials of two strings within this distance may be confused. */
-const COLLISION_CENTS = 12
 /** A string is at most 28 dB below the strongest peak. */
 const MIN_STRING_POWER_RATIO = 1.5e-3
 /** A weaker component beside a claimed one may be an artefact of resolving their peak. */
-const MIN_RELATIVE_POWER = 0.05
+const MIN_DOMINANCE = 0.05
+
+/** As many as E4 has in the spectrum, so that all strings need the same evidence. */
+const EVIDENCE_PARTIAL_COUNT = 7
+/** A partial this far below the lower strings' envelopes is no evidence. */
+const MIN_EXCESS_DB = -12
+/** Resonances of the body can raise partial n by this level over n, without a second string. */
+const RESONANCE_GAIN_DB = 18
+/** Added for a partial that no other string accounts for. */
+const OWN_PARTIAL_BONUS_DB = 3
+/** Keeps one stray peak from deciding. */
+const MAX_PARTIAL_EVIDENCE_DB = 25
+
 /** With this many lower strings heard, the sound is taken for a strum of all strings. */
 const FULL_STRUM_STRING_COUNT = 3
-/** A string within this distance of the lower strings' median offset is in tune with them. */
-const MAX_RELATIVE_OFFSET_CENTS = 15
-/**
- * In a full strum, a colliding string needs this many partials of its own, or this power relative to
- * the lower strings. A collision is expected when the strings are in tune with each other, and a
- * coincidence otherwise.
- */
-const REQUIRED_EVIDENCE = {
-    expected: { ownPartialCount: 1, powerRatio: 0.063 },
-    coincidental: { ownPartialCount: 2, powerRatio: 0.16 },
-}
+const MIN_EVIDENCE_IN_FULL_STRUM_DB = 60
+const MIN_EVIDENCE_OTHERWISE_DB = 85
 
-export interface FittedString {
-    offsetCents: number
-    /** This list and `matches` have one entry per partial, the fundamental first. */
-    partialsHz: number[]
+interface FittedString {
+    /** The candidates on the string's series: one list per partial, the fundamental first. */
     matches: PartialCandidate[][]
-}
-
-export function isColliding(aHz: number, bHz: number): boolean {
-    return Math.abs(getIntervalCents(aHz, bHz)) < COLLISION_CENTS
+    /** The fundamental lies near a partial of a lower string. */
+    isColliding: boolean
 }
 
 /** Includes the second partial, because phone microphones attenuate the lowest fundamentals. */
-function getStringPower({ matches }: FittedString): number {
-    return sum(matches.slice(0, 2).flat(), ({ power }) => power)
+function getStringPowerRatio(matches: PartialCandidate[][]): number {
+    return sum(matches.slice(0, 2).flat(), ({ powerRatio }) => powerRatio)
 }
 
-/** Equalizes the spectral slope, so that one cancelled partial changes the sum little. */
-function getEqualizedPower({ matches }: FittedString): number {
-    return sum(
-        matches.slice(0, RESOLVED_PARTIAL_COUNT),
-        (candidates, index) =>
-            (index + 1) ** 2 * sum(candidates, ({ power }) => power),
+function isOwnPartial(match: PartialCandidate): boolean {
+    return (
+        !match.isClaimed && !match.isShared && match.dominance > MIN_DOMINANCE
     )
 }
 
-function countOwnPartials({ matches }: FittedString): number {
-    return matches
-        .slice(0, RESOLVED_PARTIAL_COUNT)
-        .filter(candidates =>
-            candidates.some(
-                ({ isClaimed, relativePower }) =>
-                    !isClaimed && relativePower > MIN_RELATIVE_POWER,
-            ),
-        ).length
+/** Without a fundamental, an odd partial must rule out a string one octave higher. */
+function hasOwnPartials(matches: PartialCandidate[][]): boolean {
+    const hasOwnPartial = (partial: number): boolean =>
+        matches[partial - 1].some(isOwnPartial)
+    return (
+        hasOwnPartial(1) ||
+        (hasOwnPartial(2) && (hasOwnPartial(3) || hasOwnPartial(5)))
+    )
 }
 
-/** Tells a sounding string from noise and from the partials of `lowerStrings`. */
+function getEvidenceDb(match: PartialCandidate, partial: number): number {
+    if (match.isShared) {
+        return 0
+    }
+    const evidenceDb =
+        match.excessDb -
+        MIN_EXCESS_DB -
+        RESONANCE_GAIN_DB / partial +
+        (isOwnPartial(match) ? OWN_PARTIAL_BONUS_DB : 0)
+    return Math.min(MAX_PARTIAL_EVIDENCE_DB, Math.max(0, evidenceDb))
+}
+
+/**
+ * Sums the levels of the partials relative to the envelopes of the lower strings. The upper partials
+ * tell the most: partial 7 of E4 competes with partials 21 of A2 and 28 of E2, which are weak.
+ */
+function sumEvidenceDb(matches: PartialCandidate[][]): number {
+    return sum(matches.slice(0, EVIDENCE_PARTIAL_COUNT), (candidates, index) =>
+        max(candidates, match => getEvidenceDb(match, index + 1)),
+    )
+}
+
+/** Tells a sounding string from noise and from the partials of other strings. */
 export function isStringHeard(
-    string: FittedString,
-    lowerStrings: FittedString[],
-    maxPeakPower: number,
+    { matches, isColliding }: FittedString,
+    lowerStringCount: number,
 ): boolean {
-    if (getStringPower(string) < MIN_STRING_POWER_RATIO * maxPeakPower) {
+    if (getStringPowerRatio(matches) < MIN_STRING_POWER_RATIO) {
         return false
     }
-
-    const ownPartialCount = countOwnPartials(string)
-    const hasCollision = lowerStrings.some(({ partialsHz }) =>
-        partialsHz.some(partialHz =>
-            isColliding(partialHz, string.partialsHz[0]),
-        ),
-    )
-    if (!hasCollision) {
-        return ownPartialCount > 0
+    if (!isColliding && hasOwnPartials(matches)) {
+        return true
     }
-    if (lowerStrings.length < FULL_STRUM_STRING_COUNT) {
-        return ownPartialCount === RESOLVED_PARTIAL_COUNT
-    }
-    const typicalOffsetCents =
-        median(lowerStrings, ({ offsetCents }) => offsetCents) ?? 0
-    const typicalPower = median(lowerStrings, getEqualizedPower) ?? 0
-    const required =
-        Math.abs(string.offsetCents - typicalOffsetCents) <
-        MAX_RELATIVE_OFFSET_CENTS
-            ? REQUIRED_EVIDENCE.expected
-            : REQUIRED_EVIDENCE.coincidental
-    return (
-        ownPartialCount >= required.ownPartialCount ||
-        (string.matches[0].length > 0 &&
-            getEqualizedPower(string) > required.powerRatio * typicalPower)
-    )
+    const hasFundamental = matches[0].length > 0
+    const minEvidenceDb =
+        lowerStringCount >= FULL_STRUM_STRING_COUNT
+            ? MIN_EVIDENCE_IN_FULL_STRUM_DB
+            : MIN_EVIDENCE_OTHERWISE_DB
+    return hasFundamental && sumEvidenceDb(matches) > minEvidenceDb
 }

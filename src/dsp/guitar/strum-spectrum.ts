@@ -1,10 +1,11 @@
-import { least, median, range, sum } from 'd3-array'
+import { least, max, median, range, sum } from 'd3-array'
 import FFT from 'fft.js'
 
 import { fitDampedSinusoids } from './pole-fit'
 
 const MIN_FREQUENCY_HZ = 60
-export const MAX_FREQUENCY_HZ = 1500
+/** The end of the decimator's passband. */
+export const MAX_FREQUENCY_HZ = 2400
 /** The noise floor is the median power of blocks of this many bins. */
 const NOISE_BLOCK_SIZE = 96
 /** A noise bin exceeds 30 times the median with a probability of 2⁻³⁰. */
@@ -15,10 +16,26 @@ const HANN_BANDWIDTH_BINS = 1.5
 const FIT_RADIUS_BINS = 6
 /** Half the width of the Hann window's main lobe. */
 const PEAK_RADIUS_BINS = 2.5
+/** `getPowerNear` searches 4 cents on either side. */
+const NEAR_RATIO = 2 ** (4 / 1200)
 
 export interface SpectralComponent {
     frequencyHz: number
     power: number
+}
+
+/** Returns the `items` within `radiusCents` of `centerHz`. */
+export function selectNear<Item extends { frequencyHz: number }>(
+    items: Item[],
+    centerHz: number,
+    radiusCents: number,
+): Item[] {
+    const ratio = 2 ** (radiusCents / 1200)
+    const minHz = centerHz / ratio
+    const maxHz = centerHz * ratio
+    return items.filter(
+        ({ frequencyHz }) => frequencyHz > minHz && frequencyHz < maxHz,
+    )
 }
 
 /** The power that `bin` of the interleaved DFT `values` would have under a Hann window. */
@@ -42,6 +59,7 @@ export class StrumSpectrum {
     /** Local maxima above the noise floor, in ascending frequency. */
     readonly peaks: SpectralComponent[]
     private readonly values: number[]
+    private readonly powers: number[]
     private readonly binWidthHz: number
     private readonly noisePowers: number[]
     private readonly totalPower: number
@@ -56,6 +74,7 @@ export class StrumSpectrum {
         const powers = range(samples.length / 2).map(bin =>
             bin > 0 ? getWindowedPower(this.values, bin) : 0,
         )
+        this.powers = powers
         const firstBin = Math.round(MIN_FREQUENCY_HZ / this.binWidthHz)
         const endBin = Math.round(MAX_FREQUENCY_HZ / this.binWidthHz)
         this.totalPower = sum(powers.slice(firstBin))
@@ -82,6 +101,14 @@ export class StrumSpectrum {
             (HANN_BANDWIDTH_BINS * sum(peaks, ({ power }) => power)) /
             this.totalPower
         )
+    }
+
+    /** Returns the power of the strongest bin around `frequencyHz`, which may be noise. */
+    getPowerNear(frequencyHz: number): number {
+        const bin = frequencyHz / this.binWidthHz
+        const firstBin = Math.floor(bin / NEAR_RATIO)
+        const lastBin = Math.ceil(bin * NEAR_RATIO)
+        return max(this.powers.slice(firstBin, lastBin + 1)) ?? 0
     }
 
     isWithinPeak(frequencyHz: number, peak: SpectralComponent): boolean {
