@@ -10,7 +10,7 @@ import { useSetting } from '@tonefall/hooks/useSetting'
 import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 interface AnalyzerToolbarProps {
     isVertical: boolean
@@ -33,8 +33,8 @@ const AnalyzerToolbar: React.FC<AnalyzerToolbarProps> = ({
     const isLabelShown = !isCompact
     const rowStyle = [styles.row, isCompact && styles.compactRow]
 
-    return (
-        <View role="toolbar" style={isVertical ? styles.column : rowStyle}>
+    const buttons = (
+        <>
             {isCompact && <SettingsAction />}
             <PresetMenu
                 renderAnchor={openMenu => (
@@ -64,6 +64,21 @@ const AnalyzerToolbar: React.FC<AnalyzerToolbarProps> = ({
                 isLabelShown={isLabelShown}
                 onPress={() => navigation.navigate('Export')}
             />
+        </>
+    )
+
+    return (
+        <View role="toolbar" style={isVertical ? styles.column : rowStyle}>
+            {isVertical ? (
+                <ScrollView
+                    alwaysBounceVertical={false}
+                    contentContainerStyle={styles.columnButtons}
+                >
+                    {buttons}
+                </ScrollView>
+            ) : (
+                buttons
+            )}
             <CaptureButton size={isCompact ? MIN_TOUCH_TARGET : 52} />
         </View>
     )
@@ -80,8 +95,13 @@ const styles = StyleSheet.create({
     compactRow: { gap: 0, padding: spacing.xs },
     column: {
         alignItems: 'center',
-        justifyContent: 'space-evenly',
         paddingHorizontal: spacing.sm,
+        paddingBottom: spacing.xs,
+    },
+    columnButtons: {
+        flexGrow: 1,
+        alignItems: 'center',
+        justifyContent: 'space-evenly',
     },
 })
 
