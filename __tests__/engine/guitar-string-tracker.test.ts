@@ -180,6 +180,35 @@ describe('the reading', () => {
         ).not.toContain(null)
     })
 
+    it('keeps a string that decays before the final reading', () => {
+        const dampedE4 = createStringTone(329.628 * 2 ** (40 / 1200), {
+            durationSec: 2.2,
+            amplitudes: [0.1, 0.05, 0.03],
+            decayRates: [8.5, 8.5, 8.5],
+        })
+        const lowerStrings = createStrum(OFFSETS_CENTS.with(5, null), {
+            seed: 1,
+        })
+
+        const offsetsCents = trackGuitarStrings(
+            mixSignals(lowerStrings, dampedE4),
+        )
+
+        expect(offsetsCents[5]).toBeCloseTo(40, -1)
+    })
+
+    it('drops a string of the previous strum that the next one omits', () => {
+        const nextOffsetsCents = OFFSETS_CENTS.with(4, null)
+        const signal = concatenateSignals(
+            strum,
+            createStrum(nextOffsetsCents, { seed: 1 }),
+        )
+
+        expect(trackGuitarStrings(signal)).toEqual(
+            matchOffsets(nextOffsetsCents),
+        )
+    })
+
     it('follows a strum that starts in background noise', () => {
         const signal = mixSignals(
             scaleSignal(NOISE, -40),

@@ -23,6 +23,13 @@ const ATTACK_HOP_COUNT = 1
 /** The spectrum, E2 with A2, D3 with G3, B3 and E4 each take one hop. */
 const STEP_START_STRING_INDICES = [0, 2, 4, 5]
 
+/** One entry per string; null for a string that is not heard. */
+type StringFrequenciesHz = (number | null)[]
+
+function createUnheardFrequencies(): StringFrequenciesHz {
+    return GUITAR_STRINGS.map(() => null)
+}
+
 /** Reports the six open strings after each strum, and repeats that reading once per hop. */
 export class GuitarStringTracker {
     private readonly onReadings: (readings: GuitarStringReading[]) => void
@@ -34,7 +41,9 @@ export class GuitarStringTracker {
     private pendingWindowSizes: number[] = []
     private analysis: Iterator<void> | null = null
     private a4Hz = STANDARD_A4_HZ
-    private frequenciesHz: (number | null)[] = GUITAR_STRINGS.map(() => null)
+    /** Those of the strum in progress, which `frequenciesHz` copies at each reading. */
+    private strumFrequenciesHz = createUnheardFrequencies()
+    private frequenciesHz = createUnheardFrequencies()
     private readings = this.createReadings()
 
     constructor(onReadings: (readings: GuitarStringReading[]) => void) {
@@ -51,6 +60,7 @@ export class GuitarStringTracker {
         if (this.onsetDetector.detectOnset(samples)) {
             this.strumSampleCount = 0
             this.hopsSinceOnset = 0
+            this.strumFrequenciesHz = createUnheardFrequencies()
             this.pendingWindowSizes = [...WINDOW_SIZES]
         }
         if (this.pendingWindowSizes.length > 0) {
@@ -82,12 +92,19 @@ export class GuitarStringTracker {
         if (this.strumSampleCount >= this.pendingWindowSizes[0]) {
             this.analysis = this.analyzeStrum(
                 this.strumSamples.subarray(0, this.pendingWindowSizes.shift()),
+                this.strumFrequenciesHz,
             )
         }
     }
 
-    /** Each `yield` ends the work of one hop. */
-    private *analyzeStrum(samples: Float32Array): Generator<void> {
+    /**
+     * Updates the strings of `strumFrequenciesHz` that are heard in `samples`. The others keep their
+     * first reading, because upper partials decay early. Each `yield` ends the work of one hop.
+     */
+    private *analyzeStrum(
+        samples: Float32Array,
+        strumFrequenciesHz: StringFrequenciesHz,
+    ): Generator<void> {
         const nominalsHz = GUITAR_STRINGS.map(({ midiNote }) =>
             getNoteFrequencyHz(midiNote, this.a4Hz),
         )
@@ -95,7 +112,7 @@ export class GuitarStringTracker {
             new StrumSpectrum(samples, WINDOW_RATE_HZ),
             nominalsHz,
         )
-        const frequenciesHz = []
+        const frequenciesHz: StringFrequenciesHz = []
         for (const [stringIndex, nominalHz] of nominalsHz.entries()) {
             if (STEP_START_STRING_INDICES.includes(stringIndex)) {
                 yield
@@ -103,7 +120,11 @@ export class GuitarStringTracker {
             frequenciesHz.push(estimator.estimateFrequencyHz(nominalHz))
         }
         if (estimator.isGuitarSound()) {
-            this.frequenciesHz = frequenciesHz
+            frequenciesHz.forEach((frequencyHz, index) => {
+                strumFrequenciesHz[index] =
+                    frequencyHz ?? strumFrequenciesHz[index]
+            })
+            this.frequenciesHz = [...strumFrequenciesHz]
             this.readings = this.createReadings()
         }
     }

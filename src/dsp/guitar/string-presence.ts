@@ -4,6 +4,8 @@ import type { PartialCandidate } from './partial-candidates'
 
 /** A string is at most 28 dB below the strongest peak. */
 const MIN_STRING_POWER_RATIO = 1.5e-3
+/** A component 45 dB below the strongest peak may be noise, so it does not prove a string. */
+const MIN_SIGNIFICANT_POWER_RATIO = 3e-5
 /** A weaker component beside a claimed one may be an artefact of resolving their peak. */
 const MIN_DOMINANCE = 0.05
 
@@ -35,6 +37,10 @@ function getStringPowerRatio(matches: PartialCandidate[][]): number {
     return sum(matches.slice(0, 2).flat(), ({ powerRatio }) => powerRatio)
 }
 
+function isSignificant({ powerRatio }: PartialCandidate): boolean {
+    return powerRatio > MIN_SIGNIFICANT_POWER_RATIO
+}
+
 function isOwnPartial(match: PartialCandidate): boolean {
     return (
         !match.isClaimed && !match.isShared && match.dominance > MIN_DOMINANCE
@@ -44,7 +50,9 @@ function isOwnPartial(match: PartialCandidate): boolean {
 /** Without a fundamental, an odd partial must rule out a string one octave higher. */
 function hasOwnPartials(matches: PartialCandidate[][]): boolean {
     const hasOwnPartial = (partial: number): boolean =>
-        matches[partial - 1].some(isOwnPartial)
+        matches[partial - 1].some(
+            match => isOwnPartial(match) && isSignificant(match),
+        )
     return (
         hasOwnPartial(1) ||
         (hasOwnPartial(2) && (hasOwnPartial(3) || hasOwnPartial(5)))
@@ -84,7 +92,7 @@ export function isStringHeard(
     if (!isColliding && hasOwnPartials(matches)) {
         return true
     }
-    const hasFundamental = matches[0].length > 0
+    const hasFundamental = matches[0].some(isSignificant)
     const minEvidenceDb =
         lowerStringCount >= FULL_STRUM_STRING_COUNT
             ? MIN_EVIDENCE_IN_FULL_STRUM_DB

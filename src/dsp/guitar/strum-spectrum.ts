@@ -8,8 +8,8 @@ const MIN_FREQUENCY_HZ = 60
 export const MAX_FREQUENCY_HZ = 2400
 /** The noise floor is the median power of blocks of this many bins. */
 const NOISE_BLOCK_SIZE = 96
-/** A noise bin exceeds 30 times the median with a probability of 2⁻³⁰. */
-const MIN_PEAK_TO_NOISE_RATIO = 30
+/** A noise bin exceeds 12 times the median with a probability of 2⁻¹². */
+const MIN_PEAK_TO_NOISE_RATIO = 12
 /** Converts the median power of Hann-windowed noise to its mean power without a window. */
 const UNWINDOWED_NOISE_RATIO = 8 / 3 / Math.LN2
 const HANN_BANDWIDTH_BINS = 1.5
