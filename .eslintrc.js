@@ -55,6 +55,15 @@ module.exports = {
         {
             files: ['src/**'],
             rules: {
+                'no-restricted-syntax': [
+                    'error',
+                    {
+                        selector:
+                            "ImportDeclaration[source.value='d3-array'] > ImportSpecifier[imported.name=/^(median|quantile)$/]",
+                        message:
+                            'It returns undefined on Hermes: use dsp/quantiles.',
+                    },
+                ],
                 'no-restricted-globals': [
                     'error',
                     'document',

@@ -1,4 +1,4 @@
-import { quantileSorted } from 'd3-array'
+import { computeQuantiles } from './quantiles'
 
 /** The levels that are exceeded 10%, 50% and 90% of the time. */
 export interface PercentileLevels {
@@ -7,19 +7,16 @@ export interface PercentileLevels {
     l90DbA: number
 }
 
-/** Interpolates linearly between ranks. Null when `levelsDbA` is empty. */
+/** Null when `levelsDbA` is empty. */
 export function computePercentileLevels(
     levelsDbA: ArrayLike<number>,
 ): PercentileLevels | null {
     if (levelsDbA.length === 0) {
         return null
     }
-    const sortedLevels = Array.from(new Float64Array(levelsDbA).sort())
-    const getExceededLevel = (fraction: number): number =>
-        quantileSorted(sortedLevels, 1 - fraction)!
-    return {
-        l10DbA: getExceededLevel(0.1),
-        l50DbA: getExceededLevel(0.5),
-        l90DbA: getExceededLevel(0.9),
-    }
+    const [l10DbA, l50DbA, l90DbA] = computeQuantiles(
+        levelsDbA,
+        [0.9, 0.5, 0.1],
+    ) as number[]
+    return { l10DbA, l50DbA, l90DbA }
 }

@@ -1,3 +1,4 @@
+import { computeMedian } from '@tonefall/dsp/quantiles'
 import type { PitchReading } from '@tonefall/types/pitch'
 import {
     findNearestNote,
@@ -9,7 +10,6 @@ import {
     IN_TUNE_TOLERANCE_CENTS,
     type TuningStatus,
 } from '@tonefall/utils/tuning'
-import { median } from 'd3-array'
 
 /** A pitch is shown after this many consecutive readings, which excludes those of an attack. */
 const MIN_READING_COUNT = 3
@@ -79,7 +79,7 @@ export class TuningMonitor {
         ]
         this.recentFrequenciesHz = run.slice(-MEDIAN_READING_COUNT)
         return run.length >= MIN_READING_COUNT
-            ? median(this.recentFrequenciesHz)
+            ? computeMedian(this.recentFrequenciesHz)
             : undefined
     }
 

@@ -1,5 +1,6 @@
+import { computeMedian } from '@tonefall/dsp/quantiles'
 import { getIntervalCents } from '@tonefall/utils/notes'
-import { median, sum } from 'd3-array'
+import { sum } from 'd3-array'
 
 /** Partials of two strings within this distance may be confused. */
 const COLLISION_CENTS = 12
@@ -40,7 +41,9 @@ export function estimateEnvelope(
             ...below.slice(-NEIGHBOR_COUNT),
             ...above.slice(0, NEIGHBOR_COUNT),
         ]
-        const logPower = median(neighbors, ({ power }) => Math.log(power))
+        const logPower = computeMedian(
+            neighbors.map(({ power }) => Math.log(power)),
+        )
         return { frequencyHz, envelopePower: Math.exp(logPower ?? -Infinity) }
     })
 }

@@ -1,4 +1,5 @@
-import { least, max, median, range, sum } from 'd3-array'
+import { computeMedian } from '@tonefall/dsp/quantiles'
+import { least, max, range, sum } from 'd3-array'
 import FFT from 'fft.js'
 
 import { fitDampedSinusoids } from './pole-fit'
@@ -79,7 +80,8 @@ export class StrumSpectrum {
         const endBin = Math.round(MAX_FREQUENCY_HZ / this.binWidthHz)
         this.totalPower = sum(powers.slice(firstBin))
         this.noisePowers = range(0, endBin, NOISE_BLOCK_SIZE).map(
-            bin => median(powers.slice(bin, bin + NOISE_BLOCK_SIZE)) ?? 0,
+            bin =>
+                computeMedian(powers.slice(bin, bin + NOISE_BLOCK_SIZE)) ?? 0,
         )
         this.peaks = range(firstBin, endBin)
             .filter(
