@@ -37,6 +37,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
                 barLayout,
                 {
                     backgroundColor: colors.surface,
+                    borderColor: colors.divider,
                     paddingBottom: insets.bottom,
                 },
             ]}
@@ -91,7 +92,7 @@ const TabBar: React.FC<BottomTabBarProps> = ({ state, navigation, insets }) => {
 }
 
 const styles = StyleSheet.create({
-    bar: { flexDirection: 'row' },
+    bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
     rail: { justifyContent: 'center' },
     tab: { alignItems: 'center', justifyContent: 'center', gap: 2 },
     barTab: { flex: 1, minHeight: 60 },
