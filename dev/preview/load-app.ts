@@ -8,10 +8,32 @@ const textFontUrls = import.meta.glob<string>('../../assets/fonts/*.ttf', {
     eager: true,
 })
 
+/** A style rule, unlike a `FontFace` object, is copied into screenshots. */
 async function loadFont(family: string, url: string): Promise<void> {
-    document.fonts.add(await new FontFace(family, `url(${url})`).load())
+    const style = document.createElement('style')
+    style.textContent = `@font-face { font-family: '${family}'; src: url(${url}) }`
+    document.head.append(style)
+    await document.fonts.load(`1em '${family}'`)
 }
 
+/** A screenshot reads Skia's canvases, which WebGL clears after each frame by default. */
+function preserveDrawingBuffers(): void {
+    const { getContext } = HTMLCanvasElement.prototype
+    Object.assign(HTMLCanvasElement.prototype, {
+        getContext(
+            this: HTMLCanvasElement,
+            contextId: string,
+            options?: object,
+        ) {
+            return getContext.call(this, contextId, {
+                ...options,
+                preserveDrawingBuffer: true,
+            })
+        },
+    })
+}
+
+preserveDrawingBuffers()
 await Promise.all([
     LoadSkiaWeb({ locateFile: () => canvasKitUrl }),
     loadFont('MaterialDesignIcons', iconFontUrl),

@@ -7,7 +7,7 @@ import type {
     WidgetContent,
 } from '@tonefall/types/services'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
-import { captureRef } from 'react-native-view-shot'
+import { toPng } from 'html-to-image'
 
 import { version } from '../../package.json'
 import { FakeFileStore } from '../../test/fakes/fake-file-store'
@@ -118,7 +118,8 @@ export async function createPreview(
         imagePicker: createBrowserImagePicker(),
         shareSheet: createDownloadShareSheet(fileStore),
         screenshotCapturer: {
-            captureView: view => captureRef(view, { result: 'data-uri' }),
+            captureView: view =>
+                toPng(view as unknown as HTMLElement, { pixelRatio: 2 }),
         },
         microphonePermission,
         widgetStore: {

@@ -1,4 +1,5 @@
 import { getLaunchOptions } from '../chromium'
+import { measureBrightFraction } from '../image-analysis'
 import { expect, getRecordingPath, test } from '../preview'
 
 const DOG_CLIP = '1-110389-A-0.wav'
@@ -10,22 +11,6 @@ test.use({
         `--use-file-for-fake-audio-capture=${getRecordingPath('sounds', DOG_CLIP)}`,
     ]),
 })
-
-/** Returns the fraction of pixels in the bright half of the Inferno colormap. */
-async function measureBrightFraction(pngBase64: string) {
-    const image = await createImageBitmap(
-        await (await fetch(`data:image/png;base64,${pngBase64}`)).blob(),
-    )
-    const context = new OffscreenCanvas(image.width, image.height).getContext(
-        '2d',
-    )!
-    context.drawImage(image, 0, 0)
-    const { data } = context.getImageData(0, 0, image.width, image.height)
-    const brightPixelCount = data.filter(
-        (red, index) => index % 4 === 0 && red > 190 && data[index + 2] < 100,
-    ).length
-    return brightPixelCount / (image.width * image.height)
-}
 
 test('a dog at the microphone is drawn on the waterfall and named by the model', async ({
     preview,
