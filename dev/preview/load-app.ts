@@ -25,10 +25,10 @@ function preserveDrawingBuffers(): void {
             contextId: string,
             options?: object,
         ) {
-            return getContext.call(this, contextId, {
-                ...options,
-                preserveDrawingBuffer: true,
-            })
+            return Reflect.apply(getContext, this, [
+                contextId,
+                { ...options, preserveDrawingBuffer: true },
+            ])
         },
     })
 }
