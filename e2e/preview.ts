@@ -88,7 +88,7 @@ export class Preview {
     }
 
     /** Calls one of the preview's controls in the page. */
-    control<Name extends keyof PreviewControls>(
+    callControl<Name extends keyof PreviewControls>(
         name: Name,
         ...args: unknown[]
     ) {

@@ -29,7 +29,7 @@ export async function startRoomTest(preview: Preview, capture: Float32Array) {
 }
 
 export async function finishRoomTest(preview: Preview) {
-    await preview.control('skipAhead', 9)
+    await preview.callControl('skipAhead', 9)
     await preview.page.clock.resume()
 }
 

@@ -14,7 +14,7 @@ test('acceptance check 10: a session of 30 s exports its SPL history', async ({
     await preview.playSamples(createSine(1000, { durationSec: 30.1 }), {
         isLooping: false,
     })
-    await preview.control('skipAhead', 31)
+    await preview.callControl('skipAhead', 31)
 
     await preview.pressButton('Export')
     const download = page.waitForEvent('download')

@@ -26,7 +26,7 @@ test('plot gestures work without turning the page, and a swipe still turns it', 
         source: 'silence',
     })
     await preview.playSamples(createSine(6500, { durationSec: 1, rms: 0.1 }))
-    await preview.control('skipAhead', 20)
+    await preview.callControl('skipAhead', 20)
     await preview.pressButton('Pause listening')
     const waterfall = preview.getControl('img', /^Waterfall/)
     const expectPage = (name: string) =>
@@ -100,7 +100,7 @@ test('every view draws valid SVG in digital silence', async ({
     })
     await preview.open({ source: 'silence' })
     await preview.playSamples(new Float32Array(SAMPLE_RATE_HZ))
-    await preview.control('skipAhead', 10)
+    await preview.callControl('skipAhead', 10)
 
     for (const tabName of [
         'Spectrum',
@@ -111,7 +111,7 @@ test('every view draws valid SVG in digital silence', async ({
         'Waterfall',
     ]) {
         await preview.pressTab(tabName)
-        await preview.control('skipAhead', 1)
+        await preview.callControl('skipAhead', 1)
     }
     await preview.pressButton('Pause listening')
     await preview.getControl('slider', 'Position in history').waitFor()

@@ -23,7 +23,7 @@ test('the shared screenshot shows the waterfall', async ({ preview, page }) => {
             ),
         ),
     )
-    await preview.control('skipAhead', 9)
+    await preview.callControl('skipAhead', 9)
     await preview.pressButton('Pause listening')
 
     const download = page.waitForEvent('download')

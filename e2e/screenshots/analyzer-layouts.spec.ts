@@ -25,7 +25,7 @@ for (const { language, themeMode, device } of LAYOUTS) {
             storedData: { settings: { language, themeMode, preset: 'speech' } },
         })
         await preview.playRecording('sounds', SIREN_RECORDING)
-        await preview.control('skipAhead', 10)
+        await preview.callControl('skipAhead', 10)
 
         for (const view of DEFAULT_SETTINGS.viewOrder) {
             await preview.pressTab(ui.analyzer.views[view])
@@ -37,7 +37,7 @@ for (const { language, themeMode, device } of LAYOUTS) {
 
         await preview.playRecording('notes', 'violin-A4.wav')
         await preview.pressTab(ui.common.tabs.Tuner)
-        await preview.control('skipAhead', 3)
+        await preview.callControl('skipAhead', 3)
         await saveScreenshot('tuner-mono')
         await preview.pressTab(ui.tuner.modes.poly)
         await saveScreenshot('tuner-poly')

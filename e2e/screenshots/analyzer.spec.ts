@@ -12,7 +12,7 @@ test('first run and blocked microphone', async ({ preview }) => {
 
 test('analyzer menus and states', async ({ preview, page }) => {
     await preview.open({ storedData: { settings: { preset: 'birding' } } })
-    await preview.control('skipAhead', 20)
+    await preview.callControl('skipAhead', 20)
     await preview.saveScreenshot('analyzer-running')
     for (const [name, label] of [
         ['preset', /^Frequency range/],
@@ -23,7 +23,7 @@ test('analyzer menus and states', async ({ preview, page }) => {
         await preview.saveScreenshot(`analyzer-menu-${name}`)
         await page.mouse.click(200, 80)
     }
-    await preview.control('interruptCapture', 'call')
+    await preview.callControl('interruptCapture', 'call')
     await preview.saveScreenshot('analyzer-interrupted')
     await preview.pressButton('Pause listening')
     await preview.saveScreenshot('analyzer-paused')
@@ -31,13 +31,13 @@ test('analyzer menus and states', async ({ preview, page }) => {
 
 test('octave bands and meter', async ({ preview, page }) => {
     await preview.open({ storedData: { settings: { displayMode: 'overlay' } } })
-    await preview.control('skipAhead', 48)
+    await preview.callControl('skipAhead', 48)
     await preview.playRecording('sounds', TRAIN_CLIP)
     await preview.pressTab('Octaves')
-    await preview.control('skipAhead', 6)
+    await preview.callControl('skipAhead', 6)
     await preview.saveScreenshot('analyzer-octaves')
     await preview.getControl('switch', '⅓ octave').click()
-    await preview.control('skipAhead', 4)
+    await preview.callControl('skipAhead', 4)
     await preview.saveScreenshot('analyzer-third-octaves')
     await preview.pressTab('Meter')
     await preview.saveScreenshot('analyzer-meter')

@@ -25,12 +25,12 @@ test('art: shapes and playback', async ({ preview, page }) => {
 
     await playUntil(preview, 4.6)
     await preview.saveScreenshot('art-playing')
-    await preview.control('interruptPlayback', 'headphonesUnplugged')
+    await preview.callControl('interruptPlayback', 'headphonesUnplugged')
     await page.clock.resume()
     await preview.saveScreenshot('art-paused')
 
     await playUntil(preview, 0.1)
-    await preview.control('interruptPlayback', 'error')
+    await preview.callControl('interruptPlayback', 'error')
     await page.clock.resume()
     await preview.saveScreenshot('art-failed')
 })

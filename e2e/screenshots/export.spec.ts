@@ -8,7 +8,7 @@ test('export, dark', async ({ page, preview }) => {
     await preview.open({
         storedData: { settings: { enabledViews: ['meter'] } },
     })
-    await preview.control('skipAhead', 100)
+    await preview.callControl('skipAhead', 100)
     await preview.pressButton('Export')
     await preview.saveScreenshot('export-spl')
 
@@ -39,7 +39,7 @@ test('export, progress and full disk', async ({ page, preview }) => {
     await page.clock.runFor(1)
     await preview.saveScreenshot('export-progress')
 
-    await preview.control('fillDisk')
+    await preview.callControl('fillDisk')
     await page.clock.resume()
     await expect(page.getByText(/not enough free space/)).toBeVisible()
     await preview.saveScreenshot('export-disk-full')

@@ -76,10 +76,10 @@ test('generator dialogs and notices', async ({ preview }) => {
     await preview.saveScreenshot('generator-denied')
     await preview.getControl('switch', 'Show on spectrogram').click()
 
-    await preview.control('interruptPlayback', 'headphonesUnplugged')
+    await preview.callControl('interruptPlayback', 'headphonesUnplugged')
     await preview.saveScreenshot('generator-paused')
     await preview.pressButton('Resume')
-    await preview.control('interruptPlayback', 'error')
+    await preview.callControl('interruptPlayback', 'error')
     await preview.saveScreenshot('generator-failed')
 
     await preview.pressButton(/^Frequency/)

@@ -14,14 +14,14 @@ async function openWithRecording(
 ) {
     await preview.open({ storedData: { settings }, source: 'silence' })
     await preview.playRecording(kind, fileName)
-    await preview.control('skipAhead', 10)
+    await preview.callControl('skipAhead', 10)
 }
 
 test('waterfall', async ({ page, preview }) => {
     await openWithRecording(preview, { preset: 'birding' }, BIRD_RECORDING)
     await preview.saveScreenshot('plots-waterfall')
 
-    await preview.control('skipAhead', 20)
+    await preview.callControl('skipAhead', 20)
     await preview.pressButton('Pause listening')
     const waterfall = preview.getControl('img', /^Waterfall/)
     await dragFingers(
@@ -79,7 +79,7 @@ test('spectrum and waveform', async ({ page, preview }) => {
         'notes',
     )
     await preview.pressTab('Spectrum')
-    await preview.control('skipAhead', 2)
+    await preview.callControl('skipAhead', 2)
     await preview.saveScreenshot('plots-spectrum')
 
     await preview.pressButton('Pause listening')

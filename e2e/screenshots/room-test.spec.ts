@@ -23,7 +23,7 @@ test('room test run', async ({ preview, page }) => {
     await preview.pressButton('Cancel')
 
     await startRoomTest(preview, simulateRoom(1, 0.8))
-    await preview.control('skipAhead', 4)
+    await preview.callControl('skipAhead', 4)
     await page.clock.runFor(DIALOG_FADE_MS)
     await preview.saveScreenshot('room-test-measuring')
     await finishRoomTest(preview)
@@ -38,7 +38,7 @@ test('room test run', async ({ preview, page }) => {
     await preview.getControl('button', 'Try again').waitFor()
     await preview.saveScreenshot('room-test-clipping')
 
-    await preview.control('setPermission', 'blocked')
+    await preview.callControl('setPermission', 'blocked')
     await preview.pressButton('Try again')
     await preview.pressButton('Play now')
     await preview.saveScreenshot('room-test-denied')

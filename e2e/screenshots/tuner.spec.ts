@@ -59,7 +59,7 @@ test('tuner Mono', async ({ preview }) => {
     await preview.saveScreenshot('tuner-reference-pitch')
     await preview.pressButton('Cancel')
 
-    await preview.control('interruptCapture', 'call')
+    await preview.callControl('interruptCapture', 'call')
     await preview.saveScreenshot('tuner-interrupted')
 })
 

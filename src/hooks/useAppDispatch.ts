@@ -1,4 +1,4 @@
-import type { AppStore } from '@tonefall/store/store'
+import type { AppDispatch } from '@tonefall/store/store'
 import { useDispatch } from 'react-redux'
 
-export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>()
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>()

@@ -16,7 +16,7 @@ import { useCaptureRequest } from '@tonefall/hooks/useCaptureRequest'
 import { useCaptureState } from '@tonefall/hooks/useCaptureState'
 import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
 import { useVolumeWarning } from '@tonefall/hooks/useVolumeWarning'
-import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -112,9 +112,7 @@ const styles = StyleSheet.create({
     },
     row: { flexDirection: 'row', gap: spacing.lg },
     column: {
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
         gap: spacing.sm,
     },
     previewPane: { flex: 5 },

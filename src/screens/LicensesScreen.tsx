@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import AppText from '@tonefall/components/atoms/AppText'
 import Card from '@tonefall/components/atoms/Card'
 import ScreenLayout from '@tonefall/components/molecules/ScreenLayout'
-import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { FlatList, StyleSheet } from 'react-native'
@@ -37,9 +37,7 @@ const LicensesScreen: React.FC = () => {
 
 const styles = StyleSheet.create({
     list: {
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
         gap: spacing.md,
         padding: spacing.lg,
         paddingTop: 0,

@@ -4,7 +4,7 @@ import SoundSearchField from '@tonefall/components/molecules/SoundSearchField'
 import CategoryGroupList from '@tonefall/components/organisms/CategoryGroupList'
 import CategorySearchResults from '@tonefall/components/organisms/CategorySearchResults'
 import { useCategorySearch } from '@tonefall/hooks/useCategorySearch'
-import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React, { useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -39,9 +39,7 @@ const SoundFilterScreen: React.FC = () => {
 const styles = StyleSheet.create({
     column: {
         flex: 1,
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
     },
     search: {
         paddingHorizontal: spacing.lg,

@@ -9,7 +9,7 @@ export const fontFamilies = {
     extraBold: 'Inter-ExtraBold',
 }
 
-const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] }
+export const TABULAR_FIGURES: TextStyle = { fontVariant: ['tabular-nums'] }
 
 export const textStyles = {
     screenTitle: {

@@ -5,6 +5,13 @@ export const radii = { control: 8, tile: 12, card: 16, pill: 999 }
 export const MIN_TOUCH_TARGET = 44
 
 /** Forms and lists stop growing at this width on tablets. */
-export const MAX_CONTENT_WIDTH = 720
+const MAX_CONTENT_WIDTH = 720
+
+/** A centred column of at most `MAX_CONTENT_WIDTH`. */
+export const CONTENT_COLUMN = {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+} as const
 
 export const DISABLED_OPACITY = 0.4

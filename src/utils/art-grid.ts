@@ -2,7 +2,7 @@ import { HOP_DURATION_SEC } from './audio-constants'
 import { clamp } from './clamp'
 
 export const ART_ROW_COUNT = 128
-export const MAX_ART_COLUMN_COUNT = 400
+const MAX_ART_COLUMN_COUNT = 400
 /** 1.4 s: a narrower picture would pass too quickly to be seen. */
 const MIN_ART_COLUMN_COUNT = 32
 

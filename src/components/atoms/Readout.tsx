@@ -1,5 +1,9 @@
 import type { ColorToken } from '@tonefall/theme/colors'
-import { MAX_CHROME_FONT_SCALE, textStyles } from '@tonefall/theme/fonts'
+import {
+    MAX_CHROME_FONT_SCALE,
+    TABULAR_FIGURES,
+    textStyles,
+} from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import { clamp } from '@tonefall/utils/clamp'
 import React from 'react'
@@ -114,7 +118,7 @@ const styles = StyleSheet.create({
         gap: spacing.sm,
     },
     shrinking: { flexShrink: 1 },
-    detail: { flexShrink: 0, fontVariant: ['tabular-nums'] },
+    detail: { flexShrink: 0, ...TABULAR_FIGURES },
 })
 
 export default Readout

@@ -1,6 +1,7 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import Card from '@tonefall/components/atoms/Card'
 import type { CsvRow } from '@tonefall/services/data/csv-file'
+import { TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import React from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -38,7 +39,7 @@ const styles = StyleSheet.create({
     card: { padding: 0 },
     columns: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
     column: { flexGrow: 1, gap: spacing.sm },
-    cell: { fontVariant: ['tabular-nums'] },
+    cell: TABULAR_FIGURES,
 })
 
 export default CsvPreview

@@ -5,7 +5,7 @@ import { useCategoryName } from '@tonefall/hooks/useCategoryName'
 import type { DetectionActions } from '@tonefall/hooks/useDetectionActions'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import type { Detection } from '@tonefall/models/detection'
-import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
+import { MAX_CHROME_FONT_SCALE, TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
 import { getDetectionDurationSec } from '@tonefall/utils/detection-duration'
@@ -90,7 +90,7 @@ const DetectionRow: React.FC<DetectionRowProps> = ({
 
 const styles = StyleSheet.create({
     confidence: { minWidth: 44, gap: spacing.xs },
-    percent: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+    percent: { textAlign: 'right', ...TABULAR_FIGURES },
 })
 
 export default memo(DetectionRow)

@@ -1,5 +1,5 @@
 import { useScreenInsets } from '@tonefall/hooks/useScreenInsets'
-import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
@@ -51,9 +51,7 @@ const ScreenLayout: React.FC<ScreenLayoutProps> = ({
 const styles = StyleSheet.create({
     fill: { flex: 1 },
     column: {
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
         paddingHorizontal: spacing.lg,
         gap: spacing.md,
     },

@@ -1,5 +1,5 @@
 import Icon from '@tonefall/components/atoms/Icon'
-import type { DetectionMark } from '@tonefall/services/data/session-report'
+import type { SessionMark } from '@tonefall/services/data/session-report'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
 import React from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -13,7 +13,7 @@ export interface MarkLane {
     /** Null for the lane that holds all remaining categories. */
     categoryId: number | null
     color: string
-    marks: DetectionMark[]
+    marks: SessionMark[]
 }
 
 interface SessionMarkLanesProps {

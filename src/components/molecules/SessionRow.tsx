@@ -4,6 +4,7 @@ import Touchable from '@tonefall/components/atoms/Touchable'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { StoredSession } from '@tonefall/models/session'
+import { TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
 import React, { memo } from 'react'
@@ -80,7 +81,7 @@ const SessionRow: React.FC<SessionRowProps> = ({ session, onPress }) => {
 const styles = StyleSheet.create({
     row: { paddingHorizontal: spacing.lg },
     level: { alignItems: 'flex-end' },
-    figure: { fontVariant: ['tabular-nums'] },
+    figure: TABULAR_FIGURES,
 })
 
 export default memo(SessionRow)

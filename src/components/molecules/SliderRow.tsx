@@ -1,5 +1,6 @@
 import AppText from '@tonefall/components/atoms/AppText'
 import ValueSlider from '@tonefall/components/atoms/ValueSlider'
+import { TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { DISABLED_OPACITY, spacing } from '@tonefall/theme/metrics'
 import React, { type ComponentProps } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
         columnGap: spacing.md,
     },
     label: { flexShrink: 1 },
-    value: { fontVariant: ['tabular-nums'] },
+    value: TABULAR_FIGURES,
 })
 
 export default SliderRow

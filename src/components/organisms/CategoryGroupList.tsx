@@ -6,6 +6,7 @@ import CategoryGroupRow from '@tonefall/components/molecules/CategoryGroupRow'
 import CategorySwitchRow from '@tonefall/components/molecules/CategorySwitchRow'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
 import { selectDisabledCategoryIds } from '@tonefall/store/reducers/categories'
+import { TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import {
     CATEGORIES,
@@ -113,7 +114,7 @@ const styles = StyleSheet.create({
         gap: spacing.xs,
         paddingTop: spacing.sm,
     },
-    count: { fontVariant: ['tabular-nums'] },
+    count: TABULAR_FIGURES,
     group: { paddingTop: spacing.sm },
 })
 

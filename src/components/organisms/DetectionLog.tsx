@@ -1,12 +1,13 @@
 import LoadingIndicator from '@tonefall/components/atoms/LoadingIndicator'
 import EmptyLogMessage from '@tonefall/components/molecules/EmptyLogMessage'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
+import { useVisibleSelector } from '@tonefall/hooks/useVisibleSelector'
 import type { LogFilter } from '@tonefall/store/detection-log'
 import {
     selectAreDetectionsLoaded,
     selectDetectionChunks,
 } from '@tonefall/store/reducers/detections'
-import { MAX_CONTENT_WIDTH } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN } from '@tonefall/theme/metrics'
 import React, { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -22,11 +23,7 @@ const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
     const { t } = useTranslation()
     const [filter, setFilter] = useState<LogFilter>({})
     const isLoaded = useAppSelector(selectAreDetectionsLoaded)
-    // A hidden log ignores changes, which arrive twice a second during capture.
-    const chunks = useAppSelector(
-        selectDetectionChunks,
-        (previous, next) => !isVisible || previous === next,
-    )
+    const chunks = useVisibleSelector(selectDetectionChunks, isVisible)
 
     if (!isLoaded) {
         return <LoadingIndicator />
@@ -62,9 +59,7 @@ const DetectionLog: React.FC<DetectionLogProps> = ({ isVisible }) => {
 const styles = StyleSheet.create({
     column: {
         flex: 1,
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
     },
 })
 

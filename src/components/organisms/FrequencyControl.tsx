@@ -8,7 +8,7 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { type Tone, TONE_FREQUENCY_RANGE_HZ } from '@tonefall/models/tone'
-import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
+import { MAX_CHROME_FONT_SCALE, TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { MIN_TOUCH_TARGET, spacing } from '@tonefall/theme/metrics'
 import { findNearestNote, formatNoteName } from '@tonefall/utils/notes'
 import {
@@ -176,7 +176,7 @@ const styles = StyleSheet.create({
     },
     numberText: { flexShrink: 1, fontSize: 30, lineHeight: 36 },
     note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-    noteText: { fontVariant: ['tabular-nums'] },
+    noteText: TABULAR_FIGURES,
     slider: { flex: 1 },
 })
 

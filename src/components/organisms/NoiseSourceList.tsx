@@ -9,6 +9,7 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSourceColors } from '@tonefall/hooks/useSourceColors'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type { NoiseSource } from '@tonefall/models/session'
+import { TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { spacing } from '@tonefall/theme/metrics'
 import { getCategoryIcon } from '@tonefall/utils/category-icons'
 import React, { type ReactNode, useState } from 'react'
@@ -105,7 +106,7 @@ const NoiseSourceList: React.FC<NoiseSourceListProps> = ({ noiseSources }) => {
 
 const styles = StyleSheet.create({
     share: { minWidth: 56, gap: spacing.xs },
-    percent: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+    percent: { textAlign: 'right', ...TABULAR_FIGURES },
 })
 
 export default NoiseSourceList

@@ -13,7 +13,7 @@ import { getSweepFrequencyHz } from '@tonefall/dsp/tone-clip'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useToneDescription } from '@tonefall/hooks/useToneDescription'
 import type { Tone } from '@tonefall/models/tone'
-import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
+import { MAX_CHROME_FONT_SCALE, TABULAR_FIGURES } from '@tonefall/theme/fonts'
 import { radii, spacing } from '@tonefall/theme/metrics'
 import { phosphorColors } from '@tonefall/theme/phosphor-colors'
 import { SAMPLE_RATE_HZ } from '@tonefall/utils/audio-constants'
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
         paddingTop: spacing.xs,
     },
     status: { flex: 1, marginLeft: -spacing.xs },
-    readout: { color: phosphorColors.text, fontVariant: ['tabular-nums'] },
+    readout: { color: phosphorColors.text, ...TABULAR_FIGURES },
     lamp: {
         width: spacing.sm,
         height: spacing.sm,

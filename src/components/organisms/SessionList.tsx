@@ -5,11 +5,12 @@ import LoadingIndicator from '@tonefall/components/atoms/LoadingIndicator'
 import EmptyLogMessage from '@tonefall/components/molecules/EmptyLogMessage'
 import SessionRow from '@tonefall/components/molecules/SessionRow'
 import { useAppSelector } from '@tonefall/hooks/useAppSelector'
+import { useVisibleSelector } from '@tonefall/hooks/useVisibleSelector'
 import {
     selectAreSessionsLoaded,
     selectSessions,
 } from '@tonefall/store/reducers/sessions'
-import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React, { useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -19,11 +20,7 @@ const SessionList: React.FC = () => {
     const navigation = useNavigation()
     const isFocused = useIsFocused()
     const isLoaded = useAppSelector(selectAreSessionsLoaded)
-    // A hidden list ignores changes, which arrive twice a second during capture.
-    const sessions = useAppSelector(
-        selectSessions,
-        (previous, next) => !isFocused || previous === next,
-    )
+    const sessions = useVisibleSelector(selectSessions, isFocused)
     const openSession = useCallback(
         (sessionId: string) => navigation.navigate('Session', { sessionId }),
         [navigation],
@@ -64,9 +61,7 @@ const SessionList: React.FC = () => {
 const styles = StyleSheet.create({
     column: {
         flex: 1,
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
     },
     content: { padding: spacing.lg },
 })

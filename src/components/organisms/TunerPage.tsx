@@ -1,6 +1,6 @@
 import { useCaptureState } from '@tonefall/hooks/useCaptureState'
 import { useIsLandscape } from '@tonefall/hooks/useIsLandscape'
-import { MAX_CONTENT_WIDTH, spacing } from '@tonefall/theme/metrics'
+import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
@@ -72,9 +72,7 @@ const styles = StyleSheet.create({
         paddingBottom: spacing.sm,
     },
     portrait: {
-        width: '100%',
-        maxWidth: MAX_CONTENT_WIDTH,
-        alignSelf: 'center',
+        ...CONTENT_COLUMN,
     },
     columns: { flexGrow: 1, flexDirection: 'row', gap: spacing.md },
     column: { flex: 1, gap: spacing.sm },

@@ -22,7 +22,7 @@ export interface TimeSpan {
     endMs: number
 }
 
-export interface DetectionMark extends TimeSpan {
+export interface SessionMark extends TimeSpan {
     categoryId: number
 }
 
@@ -32,7 +32,7 @@ export interface SessionReport extends TimeSpan {
     /** About `CHART_POINT_COUNT` points in runs without a pause; each is the Leq of its samples. */
     levelRuns: LevelPoint[][]
     /** Detections of one category that the chart cannot separate are one mark. */
-    marks: DetectionMark[]
+    marks: SessionMark[]
     /** Highest `peakDb` first. */
     loudestDetections: Detection[]
 }
@@ -57,9 +57,9 @@ function reduceRun(run: LevelPoint[], samplesPerPoint: number): LevelPoint[] {
 function mergeIntoMarks(
     detections: Detection[],
     minGapMs: number,
-): DetectionMark[] {
-    const marks: DetectionMark[] = []
-    const latestMarks = new Map<number, DetectionMark>()
+): SessionMark[] {
+    const marks: SessionMark[] = []
+    const latestMarks = new Map<number, SessionMark>()
     for (const { categoryId, startedAt, endedAt } of detections) {
         const mark = {
             categoryId,
