@@ -13,24 +13,21 @@ const PROCESSOR_SOURCE = `registerProcessor('${PROCESSOR_NAME}', class extends A
     }
 })`
 
+function requestUnprocessedStream(): Promise<MediaStream> {
+    return navigator.mediaDevices.getUserMedia({
+        audio: {
+            autoGainControl: false,
+            echoCancellation: false,
+            noiseSuppression: false,
+        },
+    })
+}
+
 /** Opens the browser's microphone without voice processing. Returns the function that closes it. */
 export async function openBrowserMicrophone(
     onSamples: (samples: Float32Array) => void,
 ): Promise<() => void> {
-    const stream = await navigator.mediaDevices
-        .getUserMedia({
-            audio: {
-                autoGainControl: false,
-                echoCancellation: false,
-                noiseSuppression: false,
-            },
-        })
-        .catch((error: Error) => {
-            throw new DeviceError(
-                error.name === 'NotAllowedError' ? 'denied' : 'unavailable',
-                error.message,
-            )
-        })
+    // The stream discards its samples until it is connected, so the graph is built first.
     const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ })
     await context.audioWorklet.addModule(
         URL.createObjectURL(
@@ -40,8 +37,17 @@ export async function openBrowserMicrophone(
     const sender = new AudioWorkletNode(context, PROCESSOR_NAME, {
         numberOfOutputs: 0,
     })
+    const stream = await requestUnprocessedStream().catch((error: Error) => {
+        context.close()
+        throw new DeviceError(
+            error.name === 'NotAllowedError' ? 'denied' : 'unavailable',
+            error.message,
+        )
+    })
     sender.port.onmessage = ({ data }) => onSamples(data)
     context.createMediaStreamSource(stream).connect(sender)
+    // Without a user gesture, a context that predates the stream starts suspended.
+    context.resume()
 
     return () => {
         sender.port.onmessage = null
