@@ -44,3 +44,25 @@ test('scrolling reaches a detection beyond the first pages', async ({
         })
     }).toPass()
 })
+
+test('the undo message lies above the playback bar', async ({
+    preview,
+    page,
+}) => {
+    await preview.open({
+        storedData: { detections: SAMPLE_DETECTIONS },
+        source: 'silence',
+    })
+    await preview.pressTab('Generator')
+    await preview.pressButton('Play')
+    await preview.pressTab('Log')
+
+    await dragRow(preview, /^Truck,/, 220)
+    await page.mouse.up()
+
+    const undoBox = await preview.getControl('button', 'Undo').boundingBox()
+    const stopBox = await preview
+        .getControl('button', 'Stop, Generator')
+        .boundingBox()
+    expect(undoBox.y + undoBox.height).toBeLessThan(stopBox.y)
+})

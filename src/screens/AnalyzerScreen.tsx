@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
+import MessageArea from '@tonefall/components/molecules/MessageArea'
 import ScreenFrame from '@tonefall/components/molecules/ScreenFrame'
 import ScreenHeader from '@tonefall/components/molecules/ScreenHeader'
 import SettingsAction from '@tonefall/components/molecules/SettingsAction'
@@ -39,25 +40,28 @@ const AnalyzerScreen: React.FC = () => {
                 />
             )}
             <View style={[styles.fill, isLandscape && styles.row]}>
-                <View
-                    ref={viewRef}
-                    collapsable={false}
-                    style={[
-                        styles.fill,
-                        { backgroundColor: colors.background },
-                    ]}
-                >
-                    <View style={isCompact && styles.compactHeader}>
-                        <AnalyzerReadouts
-                            isVisible={isFocused}
-                            isSingleLine={
-                                isLandscape && width >= MIN_SINGLE_LINE_WIDTH
-                            }
-                        />
-                        <UnderlinedTabBar {...tabProps} />
+                <MessageArea>
+                    <View
+                        ref={viewRef}
+                        collapsable={false}
+                        style={[
+                            styles.fill,
+                            { backgroundColor: colors.background },
+                        ]}
+                    >
+                        <View style={isCompact && styles.compactHeader}>
+                            <AnalyzerReadouts
+                                isVisible={isFocused}
+                                isSingleLine={
+                                    isLandscape &&
+                                    width >= MIN_SINGLE_LINE_WIDTH
+                                }
+                            />
+                            <UnderlinedTabBar {...tabProps} />
+                        </View>
+                        <AnalyzerPager {...tabProps} />
                     </View>
-                    <AnalyzerPager {...tabProps} />
-                </View>
+                </MessageArea>
                 <AnalyzerToolbar
                     isVertical={isLandscape}
                     isCompact={isCompact}

@@ -3,6 +3,7 @@ import { CONTENT_COLUMN, spacing } from '@tonefall/theme/metrics'
 import React, { type PropsWithChildren, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
+import MessageArea from './MessageArea'
 import ScreenFrame from './ScreenFrame'
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader'
 
@@ -25,22 +26,24 @@ const ScreenLayout: React.FC<ScreenLayoutProps> = ({
     return (
         <ScreenFrame isBottomEdgeOpen={isBottomEdgeOpen}>
             <ScreenHeader {...headerProps} />
-            {isScrollable ? (
-                <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[
-                        styles.column,
-                        styles.content,
-                        isBottomEdgeOpen && {
-                            paddingBottom: spacing.lg + bottomInset,
-                        },
-                    ]}
-                >
-                    {children}
-                </ScrollView>
-            ) : (
-                <View style={styles.fill}>{children}</View>
-            )}
+            <MessageArea bottomInset={isBottomEdgeOpen ? bottomInset : 0}>
+                {isScrollable ? (
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={[
+                            styles.column,
+                            styles.content,
+                            isBottomEdgeOpen && {
+                                paddingBottom: spacing.lg + bottomInset,
+                            },
+                        ]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    children
+                )}
+            </MessageArea>
             {footer && (
                 <View style={[styles.column, styles.footer]}>{footer}</View>
             )}
@@ -49,7 +52,6 @@ const ScreenLayout: React.FC<ScreenLayoutProps> = ({
 }
 
 const styles = StyleSheet.create({
-    fill: { flex: 1 },
     column: {
         ...CONTENT_COLUMN,
         paddingHorizontal: spacing.lg,
