@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import type { AnalyzerView, Settings } from '@tonefall/models/settings'
 import { createGestureController } from 'react-native-gesture-handler/jest-utils'
 
@@ -22,4 +22,8 @@ export function performGesture(
     act(() => gesture.activate(events[0]))
     events.forEach(event => act(() => gesture.update(event)))
     act(() => gesture.end(events.at(-1)))
+}
+
+export function getCursor() {
+    return screen.getByRole('adjustable', { name: 'Cursor' })
 }

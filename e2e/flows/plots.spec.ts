@@ -37,9 +37,10 @@ test('plot gestures work without turning the page, and a swipe still turns it', 
 
     await test.step('a long press reads the tone and can be dragged sideways', async () => {
         await longPress(page, waterfall, [0.9, 0.5], [0.25, 0.5])
-        await expect(
-            page.getByLabel(/^6,500 Hz, 74\.0 dB, G♯8 .*, −6\.\d\d s$/),
-        ).toBeVisible()
+        await expect(preview.getControl('slider', 'Cursor')).toHaveAttribute(
+            'aria-valuetext',
+            /^6,500 Hz, 74\.0 dB, G♯8 .*, −6\.\d\d s$/,
+        )
         await expectPage('Waterfall')
     })
 

@@ -20,6 +20,16 @@ export interface PlotPoint {
     y: number
 }
 
+/** The direction in which frequency rises on a plot. */
+export type FrequencyDirection = 'up' | 'right'
+
+export interface PlotCursorState {
+    /** Relative to the plot area. */
+    position: PlotPoint
+    /** A negative `stepCount` moves toward lower frequencies. */
+    stepFrequency: (stepCount: number) => void
+}
+
 /** A detection, located by the indices of its spectrogram frames. */
 export interface DetectionMark {
     id: string

@@ -3,11 +3,16 @@ import { AveragedSpectrum } from '@tonefall/engine/plots/averaged-spectrum'
 import { StyleSheet } from 'react-native'
 
 import {
+    adjustSlider,
     feedAudio,
     pressButton,
     runAccessibilityAction,
 } from '../../../test/app-harness'
-import { launchView, performGesture } from '../../../test/plot-harness'
+import {
+    getCursor,
+    launchView,
+    performGesture,
+} from '../../../test/plot-harness'
 import { createSine, mixSignals } from '../../../test/signals/basic-signals'
 
 const getPlotWidth = () =>
@@ -50,7 +55,21 @@ it('labels the peak of the zoomed range', async () => {
 it('reads a lower peak at the cursor', () => {
     performGesture('frequency-cursor', { x: getPlotWidth() / 2, y: 0 })
 
-    expect(screen.getByLabelText(/^2,040 Hz, 54\.0 dB, C7/)).toBeVisible()
+    expect(getCursor()).toHaveAccessibilityValue({
+        text: /^2,040 Hz, 54\.0 dB, C7/,
+    })
+})
+
+it('steps the cursor onto a peak with a screen reader', async () => {
+    // The Speech axis spans 3,920 Hz, and a step is 12 pt.
+    const stepHz = (12 * 3920) / getPlotWidth()
+    await runAccessibilityAction('img', /^Spectrum/, 'placeCursor')
+
+    await adjustSlider('Cursor', Math.round((440 - 2040) / stepHz))
+
+    expect(getCursor()).toHaveAccessibilityValue({
+        text: /^440\.0 Hz, 74\.0 dB, A4/,
+    })
 })
 
 it('resets the peak hold', async () => {

@@ -6,6 +6,7 @@ import React, { Profiler } from 'react'
 import { StyleSheet } from 'react-native'
 
 import {
+    adjustSlider,
     advanceTime,
     feedAudio,
     launchApp,
@@ -15,7 +16,11 @@ import {
     settleApp,
 } from '../../../test/app-harness'
 import { createFakeServices } from '../../../test/fakes/fake-services'
-import { launchView, performGesture } from '../../../test/plot-harness'
+import {
+    getCursor,
+    launchView,
+    performGesture,
+} from '../../../test/plot-harness'
 import {
     concatenateSignals,
     createSine,
@@ -154,15 +159,49 @@ describe('cursor', () => {
     })
 
     it('reads the frequency, level, note and time of a tone', () => {
-        expect(
-            screen.getByLabelText('3,520 Hz, 94.0 dB, A7 0¢, 0.00 s'),
-        ).toBeVisible()
+        expect(getCursor()).toHaveAccessibilityValue({
+            text: '3,520 Hz, 94.0 dB, A7 0¢, 0.00 s',
+        })
     })
 
     it('is removed by a tap', () => {
         performGesture('frequency-tap', { x: 0, y: 0 })
 
         expect(screen.queryByText('A7 0¢')).toBeNull()
+    })
+})
+
+describe('cursor with a screen reader', () => {
+    // Birding spans 1 to 12 kHz.
+    const MIDDLE_HZ = 6500
+
+    beforeEach(async () => {
+        const services = await launchView('waterfall', { preset: 'birding' })
+        await feedAudio(
+            services,
+            createSine(MIDDLE_HZ, { durationSec: 0.5, rms: 1 }),
+        )
+        await runAccessibilityAction('img', /^Waterfall/, 'placeCursor')
+    })
+
+    it('starts at the middle of the axis on the newest frame', () => {
+        expect(getCursor()).toHaveAccessibilityValue({
+            text: /^6,500 Hz, 94\.0 dB, .*, 0\.00 s$/,
+        })
+    })
+
+    it('stops at the top of the range', async () => {
+        await adjustSlider('Cursor', 20)
+
+        expect(getCursor()).toHaveAccessibilityValue({
+            text: /^(11,[89]\d\d|12,000) Hz/,
+        })
+    })
+
+    it('is removed by an action', async () => {
+        await runAccessibilityAction('img', /^Waterfall/, 'removeCursor')
+
+        expect(screen.queryByRole('adjustable', { name: 'Cursor' })).toBeNull()
     })
 })
 
@@ -184,7 +223,9 @@ describe('scrubber', () => {
         placeCursor(3520)
 
         expect(getScrubber()).toHaveAccessibilityValue({ text: '4 s earlier' })
-        expect(screen.getByLabelText(/^3,520 Hz, 74\.0 dB/)).toBeVisible()
+        expect(getCursor()).toHaveAccessibilityValue({
+            text: /^3,520 Hz, 74\.0 dB/,
+        })
     })
 
     it('returns to the present when capture resumes', async () => {
@@ -200,7 +241,9 @@ describe('scrubber', () => {
         expect(
             screen.queryByRole('adjustable', { name: 'Position in history' }),
         ).toBeNull()
-        expect(screen.getByLabelText(/^1,760 Hz, 74\.0 dB/)).toBeVisible()
+        expect(getCursor()).toHaveAccessibilityValue({
+            text: /^1,760 Hz, 74\.0 dB/,
+        })
     })
 })
 
@@ -219,7 +262,9 @@ it('draws nothing behind another view, and then shows what it missed', async () 
 
     await pressTab('Waterfall')
     placeCursor(3520)
-    expect(screen.getByLabelText(/^3,520 Hz, 74\.0 dB/)).toBeVisible()
+    expect(getCursor()).toHaveAccessibilityValue({
+        text: /^3,520 Hz, 74\.0 dB/,
+    })
 })
 
 it('commits at most 10 times a second while it runs with a cursor', async () => {

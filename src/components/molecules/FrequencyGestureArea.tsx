@@ -1,10 +1,14 @@
 import type { FrequencyZoom } from '@tonefall/hooks/useFrequencyZoom'
-import type { PlotPoint } from '@tonefall/types/plots'
+import { usePlotCursor } from '@tonefall/hooks/usePlotCursor'
+import type {
+    FrequencyDirection,
+    PlotCursorState,
+    PlotPoint,
+} from '@tonefall/types/plots'
 import type { PlotArea } from '@tonefall/utils/axis-ticks'
-import { clamp } from '@tonefall/utils/clamp'
 import type { ZoomStep } from '@tonefall/utils/frequency-axis'
 import { getAreaSize, getAreaStyle } from '@tonefall/utils/plot-area'
-import React, { type ReactNode, useRef, useState } from 'react'
+import React, { type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type AccessibilityActionEvent, View } from 'react-native'
 import {
@@ -29,13 +33,12 @@ type ZoomAction = keyof typeof ZOOM_ACTIONS
 
 interface FrequencyGestureAreaProps {
     area: PlotArea
-    /** The direction in which frequency rises. */
-    direction: 'up' | 'right'
+    direction: FrequencyDirection
     zoom: FrequencyZoom
     /** The spoken summary of the plot. */
     summary: string
-    /** Drawn over `area`. `cursorPosition` is relative to `area`, and null without a cursor. */
-    children: (cursorPosition: PlotPoint | null) => ReactNode
+    /** Drawn over `area`. */
+    children: (cursor: PlotCursorState | null) => ReactNode
 }
 
 /**
@@ -52,20 +55,17 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
 }) => {
     const { t } = useTranslation()
     const { width, height } = getAreaSize(area)
-    // Fractions of the area keep the cursor in place when the layout changes.
-    const [cursorFractions, setCursorFractions] = useState<PlotPoint | null>(
-        null,
+    const { cursor, moveCursor, centerCursor, removeCursor } = usePlotCursor(
+        { width, height },
+        direction,
     )
     const isGestureActive = useRef(false)
 
     const getFraction = (x: number, y: number): number =>
         direction === 'up' ? 1 - y / height : x / width
-    const moveCursor = ({ x, y }: PlotPoint): void => {
+    const dragCursor = (position: PlotPoint): void => {
         isGestureActive.current = true
-        setCursorFractions({
-            x: clamp(x / width, 0, 1),
-            y: clamp(y / height, 0, 1),
-        })
+        moveCursor(position)
     }
     const applyZoom = (step: ZoomStep): void => {
         isGestureActive.current = true
@@ -108,15 +108,15 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
         testID: 'frequency-cursor',
         maxPointers: 1,
         activateAfterLongPress: LONG_PRESS_DURATION_MS,
-        onActivate: moveCursor,
-        onUpdate: moveCursor,
+        onActivate: dragCursor,
+        onUpdate: dragCursor,
     })
     const dismissGesture = useTapGesture({
         disableReanimated: true,
         testID: 'frequency-tap',
         maxDuration: LONG_PRESS_DURATION_MS,
         maxDistance: 10,
-        onActivate: () => setCursorFractions(null),
+        onActivate: removeCursor,
     })
     const gesture = useCompetingGestures(
         useSimultaneousGestures(pinchGesture, shiftGesture),
@@ -124,12 +124,26 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
         dismissGesture,
     )
 
-    const runAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
-        zoom.applyZoom(ZOOM_ACTIONS[nativeEvent.actionName as ZoomAction])
-    const actions = (Object.keys(ZOOM_ACTIONS) as ZoomAction[]).map(name => ({
-        name,
-        label: t(`plots.zoom.${name}`),
-    }))
+    const runAction = ({
+        nativeEvent: { actionName },
+    }: AccessibilityActionEvent): void => {
+        if (actionName === 'placeCursor') {
+            centerCursor()
+        } else if (actionName === 'removeCursor') {
+            removeCursor()
+        } else {
+            zoom.applyZoom(ZOOM_ACTIONS[actionName as ZoomAction])
+        }
+    }
+    const actions = [
+        ...(Object.keys(ZOOM_ACTIONS) as ZoomAction[]).map(name => ({
+            name,
+            label: t(`plots.zoom.${name}`),
+        })),
+        cursor
+            ? { name: 'removeCursor', label: t('plots.cursor.remove') }
+            : { name: 'placeCursor', label: t('plots.cursor.place') },
+    ]
 
     return (
         <>
@@ -149,12 +163,7 @@ const FrequencyGestureArea: React.FC<FrequencyGestureAreaProps> = ({
                 />
             </GestureDetector>
             <View pointerEvents="none" style={getAreaStyle(area)}>
-                {children(
-                    cursorFractions && {
-                        x: cursorFractions.x * width,
-                        y: cursorFractions.y * height,
-                    },
-                )}
+                {children(cursor)}
             </View>
         </>
     )

@@ -3,7 +3,15 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import { radii, spacing } from '@tonefall/theme/metrics'
-import type { PlotPoint, PlotSize } from '@tonefall/types/plots'
+import type {
+    PlotCursorState,
+    PlotPoint,
+    PlotSize,
+} from '@tonefall/types/plots'
+import {
+    ADJUSTMENT_ACTIONS,
+    getAdjustmentDirection,
+} from '@tonefall/utils/adjustment-actions'
 import { clamp } from '@tonefall/utils/clamp'
 import { getFrequencyFractionDigits } from '@tonefall/utils/frequency-axis'
 import { findNearestNote, formatNoteName } from '@tonefall/utils/notes'
@@ -28,6 +36,7 @@ interface PlotCursorProps {
     /** Null where there is no frame. */
     levelDb: number | null
     timeText?: string
+    onStepFrequency: PlotCursorState['stepFrequency']
 }
 
 function getPositionNearFinger(
@@ -61,6 +70,7 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
     frequencyHz,
     levelDb,
     timeText,
+    onStepFrequency,
 }) => {
     const { t } = useTranslation()
     const { colors } = useTheme()
@@ -114,9 +124,15 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
             />
             <View
                 accessible
-                aria-label={[frequencyText, levelText, noteText, timeText]
+                accessibilityRole="adjustable"
+                aria-label={t('plots.cursor.label')}
+                aria-valuetext={[frequencyText, levelText, noteText, timeText]
                     .filter(Boolean)
                     .join(', ')}
+                accessibilityActions={ADJUSTMENT_ACTIONS}
+                onAccessibilityAction={event =>
+                    onStepFrequency(getAdjustmentDirection(event))
+                }
                 style={[
                     styles.readout,
                     { left, top },

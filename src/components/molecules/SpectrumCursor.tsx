@@ -1,14 +1,19 @@
 import { readCursorLevel } from '@tonefall/dsp/plots/cursor-reading'
 import type { AveragedSpectrum } from '@tonefall/engine/plots/averaged-spectrum'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
-import type { FrequencyAxis, LevelRange, PlotSize } from '@tonefall/types/plots'
+import type {
+    FrequencyAxis,
+    LevelRange,
+    PlotCursorState,
+    PlotSize,
+} from '@tonefall/types/plots'
 import { getLevelFraction } from '@tonefall/utils/level-axis'
 import React, { useCallback } from 'react'
 
 import PlotCursor from './PlotCursor'
 
 interface SpectrumCursorProps {
-    x: number
+    cursor: PlotCursorState
     spectrum: AveragedSpectrum
     axis: FrequencyAxis
     levelAxis: LevelRange
@@ -18,13 +23,14 @@ interface SpectrumCursorProps {
 
 /** A cursor that follows the measured level at its frequency. */
 const SpectrumCursor: React.FC<SpectrumCursorProps> = ({
-    x,
+    cursor,
     spectrum,
     axis,
     levelAxis,
     size,
     isVisible,
 }) => {
+    const { x } = cursor.position
     const { width, height } = size
     const readLevel = useCallback(
         () => readCursorLevel(spectrum.measuredPowers, axis, x / width, width),
@@ -39,6 +45,7 @@ const SpectrumCursor: React.FC<SpectrumCursorProps> = ({
             position={{ x, y }}
             isReadoutAtTop
             size={size}
+            onStepFrequency={cursor.stepFrequency}
         />
     )
 }

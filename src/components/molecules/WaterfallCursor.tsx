@@ -3,7 +3,7 @@ import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
 import type { WaterfallViewport } from '@tonefall/hooks/useWaterfallPicture'
-import type { PlotPoint } from '@tonefall/types/plots'
+import type { PlotCursorState } from '@tonefall/types/plots'
 import { HOP_DURATION_SEC } from '@tonefall/utils/audio-constants'
 import { getAxisFrequencyHz } from '@tonefall/utils/frequency-axis'
 import React, { useCallback } from 'react'
@@ -12,13 +12,13 @@ import { useTranslation } from 'react-i18next'
 import PlotCursor from './PlotCursor'
 
 interface WaterfallCursorProps {
-    position: PlotPoint
+    cursor: PlotCursorState
     viewport: WaterfallViewport
     isVisible: boolean
 }
 
 const WaterfallCursor: React.FC<WaterfallCursorProps> = ({
-    position,
+    cursor: { position, stepFrequency },
     viewport,
     isVisible,
 }) => {
@@ -53,6 +53,7 @@ const WaterfallCursor: React.FC<WaterfallCursorProps> = ({
             position={position}
             size={size}
             timeText={timeText}
+            onStepFrequency={stepFrequency}
         />
     )
 }

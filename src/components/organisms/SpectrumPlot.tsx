@@ -101,17 +101,17 @@ const SpectrumPlot: React.FC<SpectrumPlotProps> = ({
                     range: formatFrequencyRange(axis),
                 })}
             >
-                {cursorPosition => (
+                {cursor => (
                     <>
                         <SpectrumTraces
                             {...traceProps}
                             {...plotSize}
-                            hasPeakMarker={!cursorPosition}
+                            hasPeakMarker={!cursor}
                         />
-                        {cursorPosition && (
+                        {cursor && (
                             <SpectrumCursor
                                 {...traceProps}
-                                x={cursorPosition.x}
+                                cursor={cursor}
                                 size={plotSize}
                             />
                         )}

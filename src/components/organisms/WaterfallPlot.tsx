@@ -124,10 +124,10 @@ const WaterfallPlot: React.FC<WaterfallPlotProps> = ({
                         zoom={zoom}
                         summary={summary}
                     >
-                        {position =>
-                            position && (
+                        {cursor =>
+                            cursor && (
                                 <WaterfallCursor
-                                    position={position}
+                                    cursor={cursor}
                                     viewport={viewport}
                                     isVisible={isVisible}
                                 />
