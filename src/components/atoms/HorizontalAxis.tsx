@@ -1,3 +1,4 @@
+import { useChromeFontScale } from '@tonefall/hooks/useChromeFontScale'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import {
     type AxisTick,
@@ -25,10 +26,6 @@ interface HorizontalAxisProps {
     hasGrid?: boolean
 }
 
-function getLabelWidth(label: string): number {
-    return estimateTextWidth(label, PLOT_LABEL_FONT_SIZE)
-}
-
 /** Labels below `area`, with grid lines or tick marks. A label that would be clipped or overlap another is omitted. */
 const HorizontalAxis: React.FC<HorizontalAxisProps> = ({
     area,
@@ -38,6 +35,9 @@ const HorizontalAxis: React.FC<HorizontalAxisProps> = ({
     hasGrid = false,
 }) => {
     const { colors } = useTheme()
+    const fontSize = PLOT_LABEL_FONT_SIZE * useChromeFontScale()
+    const getLabelWidth = (label: string): number =>
+        estimateTextWidth(label, fontSize)
     const labelY = area.bottom + HORIZONTAL_AXIS_HEIGHT / 2 + 1
     const unitWidth = unit ? getLabelWidth(unit) + 2 * EDGE_MARGIN : 0
     const labelledTicks = selectFittingTicks(
@@ -59,12 +59,22 @@ const HorizontalAxis: React.FC<HorizontalAxisProps> = ({
                 stroke={hasGrid ? colors.divider : colors.mutedText}
             />
             {labelledTicks.map(({ position, label }) => (
-                <PlotLabel key={position} x={position} y={labelY}>
+                <PlotLabel
+                    key={position}
+                    x={position}
+                    y={labelY}
+                    fontSize={fontSize}
+                >
                     {label}
                 </PlotLabel>
             ))}
             {unit !== undefined && (
-                <PlotLabel x={width - EDGE_MARGIN} y={labelY} textAnchor="end">
+                <PlotLabel
+                    x={width - EDGE_MARGIN}
+                    y={labelY}
+                    fontSize={fontSize}
+                    textAnchor="end"
+                >
                     {unit}
                 </PlotLabel>
             )}

@@ -1,9 +1,12 @@
+import { useChromeFontScale } from '@tonefall/hooks/useChromeFontScale'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import {
     type AxisTick,
+    estimateTextWidth,
     type PlotArea,
     selectFittingTicks,
 } from '@tonefall/utils/axis-ticks'
+import { clamp } from '@tonefall/utils/clamp'
 import React from 'react'
 import { G, Path } from 'react-native-svg'
 
@@ -20,6 +23,22 @@ interface VerticalAxisProps {
     hasGrid?: boolean
 }
 
+/** Enlarges the labels by `fontScale`, or as far as the longest fits in `maxWidth`. */
+function fitFontSize(
+    labels: string[],
+    maxWidth: number,
+    fontScale: number,
+): number {
+    const widthPerFontSize = Math.max(
+        ...labels.map(label => estimateTextWidth(label, 1)),
+    )
+    return clamp(
+        maxWidth / widthPerFontSize,
+        PLOT_LABEL_FONT_SIZE,
+        fontScale * PLOT_LABEL_FONT_SIZE,
+    )
+}
+
 /** Labels left of `area`, with grid lines or tick marks. A label that would overlap another is omitted. */
 const VerticalAxis: React.FC<VerticalAxisProps> = ({
     area,
@@ -29,13 +48,18 @@ const VerticalAxis: React.FC<VerticalAxisProps> = ({
 }) => {
     const { colors } = useTheme()
     const labelX = area.left - LABEL_MARGIN
+    const fontSize = fitFontSize(
+        [unit, ...ticks.map(({ label }) => label)],
+        labelX,
+        useChromeFontScale(),
+    )
     const labelledTicks = selectFittingTicks(
         ticks,
         {
             start: UNIT_CENTER_Y + 8,
-            end: area.bottom + PLOT_LABEL_FONT_SIZE / 2,
+            end: area.bottom + fontSize / 2,
         },
-        () => PLOT_LABEL_FONT_SIZE,
+        () => fontSize,
     )
     const lineEndX = hasGrid ? area.right : area.left
 
@@ -50,7 +74,12 @@ const VerticalAxis: React.FC<VerticalAxisProps> = ({
                     .join('')}
                 stroke={hasGrid ? colors.divider : colors.mutedText}
             />
-            <PlotLabel x={labelX} y={UNIT_CENTER_Y} textAnchor="end">
+            <PlotLabel
+                x={labelX}
+                y={UNIT_CENTER_Y}
+                fontSize={fontSize}
+                textAnchor="end"
+            >
                 {unit}
             </PlotLabel>
             {labelledTicks.map(({ position, label }) => (
@@ -58,6 +87,7 @@ const VerticalAxis: React.FC<VerticalAxisProps> = ({
                     key={position}
                     x={labelX}
                     y={position}
+                    fontSize={fontSize}
                     textAnchor="end"
                 >
                     {label}

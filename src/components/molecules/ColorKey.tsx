@@ -1,5 +1,8 @@
 import ColormapSwatch from '@tonefall/components/atoms/ColormapSwatch'
-import PlotLabel from '@tonefall/components/atoms/PlotLabel'
+import PlotLabel, {
+    PLOT_LABEL_FONT_SIZE,
+} from '@tonefall/components/atoms/PlotLabel'
+import { useChromeFontScale } from '@tonefall/hooks/useChromeFontScale'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { usePlotReading } from '@tonefall/hooks/usePlotReading'
 import { useRuntime } from '@tonefall/hooks/useRuntime'
@@ -25,6 +28,10 @@ const ColorKey: React.FC<ColorKeyProps> = ({ isVisible }) => {
     const { formatNumber } = useFormatters()
     const { spectrogramEngine } = useRuntime()
     const [colormap] = useSetting('colormap')
+    const labelProps = {
+        y: LABEL_Y,
+        fontSize: PLOT_LABEL_FONT_SIZE * useChromeFontScale(),
+    }
 
     const readRoundedLevels = useCallback(() => {
         const { minDb, maxDb } = spectrogramEngine.getColorRange()
@@ -46,13 +53,13 @@ const ColorKey: React.FC<ColorKeyProps> = ({ isVisible }) => {
                 height={BAR_HEIGHT}
             />
             <Svg width={WIDTH} height={LABEL_ROW_HEIGHT}>
-                <PlotLabel x={0} y={LABEL_Y} textAnchor="start">
+                <PlotLabel x={0} {...labelProps} textAnchor="start">
                     {min}
                 </PlotLabel>
-                <PlotLabel x={WIDTH / 2} y={LABEL_Y}>
+                <PlotLabel x={WIDTH / 2} {...labelProps}>
                     {middle}
                 </PlotLabel>
-                <PlotLabel x={WIDTH} y={LABEL_Y} textAnchor="end">
+                <PlotLabel x={WIDTH} {...labelProps} textAnchor="end">
                     {t('plots.level', { level: max })}
                 </PlotLabel>
             </Svg>

@@ -1,7 +1,9 @@
 import AppText from '@tonefall/components/atoms/AppText'
+import { useChromeFontScale } from '@tonefall/hooks/useChromeFontScale'
 import { useFormatters } from '@tonefall/hooks/useFormatters'
 import { useSetting } from '@tonefall/hooks/useSetting'
 import { useTheme } from '@tonefall/hooks/useTheme'
+import { MAX_CHROME_FONT_SCALE } from '@tonefall/theme/fonts'
 import { radii, spacing } from '@tonefall/theme/metrics'
 import type {
     PlotCursorState,
@@ -20,7 +22,9 @@ import React from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-const READOUT_SIZE = { width: 188, height: 52 }
+/** At a font scale of 1. */
+const READOUT_WIDTH = 188
+const READOUT_HEIGHT = 52
 /** Keeps the readout out from under the finger. */
 const FINGER_CLEARANCE = 36
 const RING_SIZE = 14
@@ -42,22 +46,27 @@ interface PlotCursorProps {
 function getPositionNearFinger(
     { x, y }: PlotPoint,
     { height }: PlotSize,
+    readoutSize: PlotSize,
 ): PlotPoint {
-    const yAbove = y - FINGER_CLEARANCE - READOUT_SIZE.height
+    const yAbove = y - FINGER_CLEARANCE - readoutSize.height
     const yBelow = clamp(
         y + FINGER_CLEARANCE,
         TOP_OVERLAY_HEIGHT,
-        height - READOUT_SIZE.height,
+        height - readoutSize.height,
     )
     return {
-        x: x - READOUT_SIZE.width / 2,
+        x: x - readoutSize.width / 2,
         y: yAbove >= TOP_OVERLAY_HEIGHT ? yAbove : yBelow,
     }
 }
 
-function getPositionAtTop({ x }: PlotPoint, { width }: PlotSize): PlotPoint {
+function getPositionAtTop(
+    { x }: PlotPoint,
+    { width }: PlotSize,
+    readoutSize: PlotSize,
+): PlotPoint {
     return {
-        x: x < width / 2 ? x + RING_SIZE : x - RING_SIZE - READOUT_SIZE.width,
+        x: x < width / 2 ? x + RING_SIZE : x - RING_SIZE - readoutSize.width,
         y: TOP_OVERLAY_HEIGHT,
     }
 }
@@ -92,14 +101,23 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
         cents: formatSignedNumber(offsetCents),
     })
 
+    const fontScale = useChromeFontScale()
+    const readoutSize = {
+        width: fontScale * READOUT_WIDTH,
+        height: fontScale * READOUT_HEIGHT,
+    }
     const getReadoutPosition = isReadoutAtTop
         ? getPositionAtTop
         : getPositionNearFinger
-    const { x: readoutX, y: top } = getReadoutPosition({ x, y }, size)
+    const { x: readoutX, y: top } = getReadoutPosition(
+        { x, y },
+        size,
+        readoutSize,
+    )
     const left = clamp(
         readoutX,
         spacing.xs,
-        size.width - READOUT_SIZE.width - spacing.xs,
+        size.width - readoutSize.width - spacing.xs,
     )
 
     return (
@@ -135,7 +153,7 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
                 }
                 style={[
                     styles.readout,
-                    { left, top },
+                    { left, top, ...readoutSize },
                     {
                         backgroundColor: colors.surface,
                         borderColor: colors.track,
@@ -143,13 +161,16 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
                 ]}
             >
                 <View style={styles.row}>
-                    <AppText variant="control" allowFontScaling={false}>
+                    <AppText
+                        variant="control"
+                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    >
                         {frequencyText}
                     </AppText>
                     <AppText
                         variant="control"
                         color="accent"
-                        allowFontScaling={false}
+                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                     >
                         {levelText}
                     </AppText>
@@ -158,14 +179,14 @@ const PlotCursor: React.FC<PlotCursorProps> = ({
                     <AppText
                         variant="control"
                         color="secondaryAccent"
-                        allowFontScaling={false}
+                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                     >
                         {noteText}
                     </AppText>
                     <AppText
                         variant="control"
                         color="mutedText"
-                        allowFontScaling={false}
+                        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
                     >
                         {timeText}
                     </AppText>
@@ -202,7 +223,6 @@ const styles = StyleSheet.create({
         borderWidth: 2,
     },
     readout: {
-        ...READOUT_SIZE,
         position: 'absolute',
         justifyContent: 'center',
         paddingHorizontal: spacing.md,

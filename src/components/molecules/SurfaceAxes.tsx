@@ -6,6 +6,7 @@ import {
     SURFACE_FRAME_COUNT,
     type SurfaceProjection,
 } from '@tonefall/dsp/plots/surface-projection'
+import { useChromeFontScale } from '@tonefall/hooks/useChromeFontScale'
 import { usePlotTicks } from '@tonefall/hooks/usePlotTicks'
 import { useTheme } from '@tonefall/hooks/useTheme'
 import type {
@@ -47,6 +48,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
     const { colors } = useTheme()
     const { createFrequencyTicks, createLevelTicks, formatAgeTick } =
         usePlotTicks()
+    const fontSize = PLOT_LABEL_FONT_SIZE * useChromeFontScale()
     const { area, peakHeight } = projection
     const projectFront = (x: number, y: number): PlotPoint =>
         projection.projectPoint(x, y, 0)
@@ -56,7 +58,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
         selectFittingTicks(
             ticks,
             { start: 0, end: size.height },
-            () => PLOT_LABEL_FONT_SIZE,
+            () => fontSize,
         )
 
     const frequencyTicks = createFrequencyTicks(axis, area.left, area.right)
@@ -144,6 +146,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
             <PlotLabel
                 x={levelLabelX}
                 y={area.bottom - peakHeight - UNIT_OFFSET}
+                fontSize={fontSize}
                 textAnchor="end"
             >
                 {t('plots.units.decibels')}
@@ -153,6 +156,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
                     key={label}
                     x={levelLabelX}
                     y={position}
+                    fontSize={fontSize}
                     textAnchor="end"
                 >
                     {label}
@@ -163,6 +167,7 @@ const SurfaceAxes: React.FC<SurfaceAxesProps> = ({
                     key={label}
                     x={area.right + LABEL_MARGIN}
                     y={position}
+                    fontSize={fontSize}
                     textAnchor="start"
                 >
                     {label}
