@@ -1,3 +1,4 @@
+import { SNAP_DISTANCE } from '@tonefall/dsp/plots/cursor-reading'
 import type {
     FrequencyDirection,
     PlotCursorState,
@@ -7,8 +8,8 @@ import type {
 import { clamp } from '@tonefall/utils/clamp'
 import { useState } from 'react'
 
-/** Twice the reading's snap distance, so that the steps skip no peak. */
-const STEP_DISTANCE = 12
+/** The largest step that skips no peak. */
+const STEP_DISTANCE = 2 * SNAP_DISTANCE
 
 interface PlotCursorControls {
     cursor: PlotCursorState | null

@@ -6,7 +6,7 @@ import { BIN_WIDTH_HZ } from '@tonefall/utils/audio-constants'
 import { getAxisFrequencyHz } from '@tonefall/utils/frequency-axis'
 
 /** A finger cannot be placed on one bin. */
-const SNAP_DISTANCE = 6
+export const SNAP_DISTANCE = 6
 
 /**
  * Returns the interpolated peak near `fraction` of an axis that is
